@@ -1,0 +1,9 @@
+export interface KeyValueStore {
+  /** In no defined order. */
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  /** Resolves with one value per key, in the order of `keys`. */
+  getItems(keys: string[]): Promise<(string | null)[]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
