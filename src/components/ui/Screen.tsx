@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '@/theme';
+
+/** Applies the top and side safe-area insets. Content that scrolls applies the bottom inset. */
+export function Screen({ children }: PropsWithChildren) {
+  const { top, left, right } = useSafeAreaInsets();
+  const padding = { paddingTop: Math.max(top, spacing.sm), paddingLeft: left, paddingRight: right };
+  return <View style={[styles.screen, padding]}>{children}</View>;
+}
+
+/** A scrolling column of cards, centered on a wide screen and clear of the home indicator. */
+export function ScrollColumn({ children }: PropsWithChildren) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView contentContainerStyle={[styles.column, { paddingBottom: bottom + spacing.lg }]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    gap: spacing.lg + spacing.xs,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+});

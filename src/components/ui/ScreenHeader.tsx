@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the default, which is `navigateBack`. */
+  onBack?: () => void;
+  trailing?: ReactNode;
+}
+
+/** A screen that was opened by a link has no history, so it returns to Camera. */
+export function navigateBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function ScreenHeader({ title, subtitle, onBack, trailing }: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? navigateBack} />
+      </View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" align="center" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="textSecondary" align="center" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  side: { flex: 1, flexDirection: 'row', minWidth: sizes.touchTarget },
+  trailing: { justifyContent: 'flex-end' },
+  titles: { flexShrink: 1 },
+});

@@ -1,0 +1,150 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { colors, radii, sizes, spacing, timings } from '@/theme';
+
+import { useSheetRegistration } from './SheetProvider';
+import { Text } from './Text';
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called on a drag down, a tap outside, Android's Back and a screen reader's escape gesture. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  subtitleVariant?: 'footnote' | 'body';
+  /** Rendered at the root, 8 pt apart, so a context that the screen provides does not reach them. */
+  children: ReactNode;
+}
+
+const ANIMATION = { ...timings.standard, easing: Easing.out(Easing.cubic) };
+const PORTRAIT_HEIGHT_FRACTION = 0.74;
+
+/** A modal bottom sheet that fits its content and scrolls when that is too tall. */
+export function Sheet(props: SheetProps) {
+  const { isOpen, onClose } = props;
+  // The last content stays on screen while the sheet slides out, whatever its owner renders next.
+  const [lastOpenProps, setLastOpenProps] = useState<SheetProps | null>(null);
+  if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
+
+  useEffect(() => {
+    if (isOpen || !lastOpenProps) return;
+    const timeout = setTimeout(() => setLastOpenProps(null), ANIMATION.duration);
+    return () => clearTimeout(timeout);
+  }, [isOpen, lastOpenProps]);
+
+  useSheetRegistration(isOpen);
+  useBackHandler(isOpen, onClose);
+
+  if (!lastOpenProps) return null;
+  return (
+    <Portal>
+      <SheetPanel {...lastOpenProps} isOpen={isOpen} />
+    </Portal>
+  );
+}
+
+function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  subtitleVariant = 'footnote',
+  children,
+}: SheetProps) {
+  const sheetRef = useRef<BottomSheet>(null);
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+  const sideMargin = Math.max((width - sizes.maxContentWidth) / 2, insets.left, insets.right);
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.scrim} />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enablePanDownToClose
+        maxDynamicContentSize={height > width ? height * PORTRAIT_HEIGHT_FRACTION : undefined}
+        topInset={insets.top + spacing.md}
+        onClose={isOpen ? onClose : undefined}
+        style={{ marginHorizontal: sideMargin }}
+      >
+        <BottomSheetScrollView>
+          <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+            <View style={styles.header}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant={subtitleVariant} color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+// The library's own background and handle announce themselves as sliders that cannot be adjusted.
+function SheetBackground() {
+  return <View style={[StyleSheet.absoluteFill, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  closing: { pointerEvents: 'none' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  header: { gap: spacing.xs, paddingVertical: spacing.sm },
+});
