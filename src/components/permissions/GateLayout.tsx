@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Screen, ScrollColumn } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme';
+
+import { HeroPicture } from './HeroPicture';
+
+interface GateLayoutProps {
+  title: string;
+  message: string;
+  isDenied: boolean;
+  permissionList: ReactNode;
+  action: ReactNode;
+}
+
+const COLUMN_MAX_WIDTH = 400;
+const PICTURE_MAX_WIDTH = 360;
+/** The height of everything that shares a column with the picture. */
+const RESERVED_HEIGHTS = { portrait: 460, landscape: 170 };
+/** A narrower column wraps the display-size title. */
+const DISPLAY_TITLE_MIN_WIDTH = 328;
+
+export function GateLayout({ title, message, isDenied, permissionList, action }: GateLayoutProps) {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = window.width - insets.left - insets.right - 2 * spacing.lg;
+  const height = window.height - insets.top - insets.bottom;
+  const orientation = window.width > window.height ? 'landscape' : 'portrait';
+  const columnWidth = orientation === 'portrait' ? width : (width - spacing.xl) / 2;
+
+  const introduction = (
+    <View style={[styles.introduction, orientation === 'landscape' && styles.column]}>
+      <HeroPicture
+        maxWidth={Math.min(columnWidth - spacing.xxl, PICTURE_MAX_WIDTH)}
+        maxHeight={height - RESERVED_HEIGHTS[orientation]}
+        isGray={isDenied}
+      />
+      <View aria-live="polite" style={styles.text}>
+        <Text
+          role="heading"
+          variant={columnWidth >= DISPLAY_TITLE_MIN_WIDTH ? 'display' : 'title'}
+          align="center"
+        >
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+
+  if (orientation === 'portrait') {
+    return (
+      <Screen>
+        <ScrollColumn>
+          <View style={styles.portraitContent}>
+            {introduction}
+            {permissionList}
+          </View>
+          {action}
+        </ScrollColumn>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScrollView
+        contentContainerStyle={[styles.columns, { paddingBottom: insets.bottom + spacing.sm }]}
+      >
+        {introduction}
+        <View style={styles.column}>
+          {permissionList}
+          {action}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: spacing.xl },
+  text: { alignItems: 'center', gap: spacing.sm },
+  message: { maxWidth: 340 },
+  portraitContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  columns: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
+  column: { flex: 1, maxWidth: COLUMN_MAX_WIDTH, gap: spacing.lg },
+});
