@@ -1,0 +1,58 @@
+import { hasReadAccess } from '@/services/Permissions';
+
+import { getThumbnailDirectory, listRecordingPaths } from './paths';
+import type { TakeRecord } from './schema';
+import { listSelectedFiles, type MediaSelection } from './selection';
+import type { TakeContext } from './TakeContext';
+
+/** Deletes the library copies of every selection behind one system prompt. */
+export async function deleteLibraryCopies(
+  { permissions, photoLibrary, repository }: TakeContext,
+  selections: MediaSelection[],
+): Promise<'deleted' | 'declined' | 'noAccess'> {
+  const assetIds = selections
+    .flatMap((selection) => listSelectedFiles(repository, selection))
+    .flatMap((file) => file.photoLibraryId ?? []);
+  if (assetIds.length === 0) return 'deleted';
+  if (!hasReadAccess(await permissions.getPermissionStatus('library'))) return 'noAccess';
+  return photoLibrary.deleteAssets(assetIds);
+}
+
+async function removeTake(
+  { fileStore, repository }: TakeContext,
+  record: TakeRecord,
+): Promise<void> {
+  const { take } = record;
+  // An unplayable recording has no entry in `files`, but still occupies storage.
+  for (const path of listRecordingPaths(take)) await fileStore.deleteFile(path);
+  await fileStore.deleteDirectory(getThumbnailDirectory(take.id));
+  // Any other file was never shown as part of this take. It stays, and the next launch imports it.
+  if ((await fileStore.listDirectory(take.directoryPath)).length === 0) {
+    await fileStore.deleteDirectory(take.directoryPath);
+  }
+  await repository.removeRecord(record);
+}
+
+/**
+ * Deletes local files first and the record last, so an interrupted deletion can be repeated.
+ * Deleting the last file deletes the take.
+ */
+export function deleteFromApp(context: TakeContext, selection: MediaSelection): Promise<void> {
+  const { fileStore, repository } = context;
+  return context.runExclusive(selection.takeId, async () => {
+    const record = repository.findRecord(selection.takeId);
+    if (!record) return;
+
+    const selectedFiles = listSelectedFiles(repository, selection);
+    for (const { localPath, thumbnailPath } of selectedFiles) {
+      if (localPath) await fileStore.deleteFile(localPath);
+      if (thumbnailPath) await fileStore.deleteFile(thumbnailPath);
+    }
+    if (selectedFiles.length === record.files.length) return removeTake(context, record);
+
+    await repository.updateRecord(selection.takeId, (current) => ({
+      ...current,
+      files: current.files.filter((file) => !selectedFiles.some(({ id }) => id === file.id)),
+    }));
+  });
+}

@@ -1,0 +1,35 @@
+import { findLocalUri } from './locateFile';
+import { getThumbnailDirectory, getThumbnailPath } from './paths';
+import type { MediaFile } from './schema';
+import type { TakeContext } from './TakeContext';
+import { patchFile } from './takeRecord';
+
+async function createThumbnail(context: TakeContext, file: MediaFile): Promise<void> {
+  const { fileStore, mediaProcessor, repository } = context;
+  const sourceUri = await findLocalUri(context, file);
+  if (sourceUri === null) return;
+
+  const thumbnailPath = getThumbnailPath(file);
+  const mediaType = file.kind === 'photo' ? 'image' : 'video';
+  await fileStore.createDirectory(getThumbnailDirectory(file.takeId));
+  await mediaProcessor.createThumbnail(sourceUri, mediaType, fileStore.getUri(thumbnailPath));
+  await repository.updateRecord(file.takeId, (record) =>
+    patchFile(record, file.id, { thumbnailPath }),
+  );
+}
+
+/** Never rejects: a file without a thumbnail shows a placeholder and is retried when opened. */
+export function createMissingThumbnails(context: TakeContext, takeId: string): Promise<void> {
+  return context.runExclusive(takeId, async () => {
+    const files =
+      context.repository.findRecord(takeId)?.files.filter((file) => file.thumbnailPath === null) ??
+      [];
+    // Videos go first because Camera shows their thumbnail. Photos go one by one to bound memory.
+    const batches = [
+      files.filter((file) => file.kind !== 'photo'),
+      ...files.filter((file) => file.kind === 'photo').map((file) => [file]),
+    ];
+    for (const batch of batches)
+      await Promise.allSettled(batch.map((file) => createThumbnail(context, file)));
+  });
+}
