@@ -1,4 +1,4 @@
-import type { CapturePlan, OutputPlan } from '@modules/capture-engine/contract';
+import { OUTPUT_KINDS, type CapturePlan, type OutputPlan } from '@modules/capture-engine/contract';
 
 import { getFileSizes, type CaptureFormat } from './captureFormat';
 import { TONE_CURVE_POINTS } from './color/toneCurve';
@@ -38,4 +38,18 @@ export function buildCapturePlan(
   const logProfile = logEnabled ? format.logProfile : null;
   const toneCurvePoints = logProfile === 'toneCurve' ? TONE_CURVE_POINTS : [];
   return { fps, stabilization, logProfile, toneCurvePoints, ...outputs };
+}
+
+/** Returns false when the plans differ only in crops, rotations or output sizes. */
+export function requiresRestart(current: CapturePlan, next: CapturePlan): boolean {
+  return (
+    current.fps !== next.fps ||
+    current.stabilization !== next.stabilization ||
+    current.logProfile !== next.logProfile ||
+    OUTPUT_KINDS.some(
+      (outputKind) =>
+        current[outputKind].cameraId !== next[outputKind].cameraId ||
+        current[outputKind].formatId !== next[outputKind].formatId,
+    )
+  );
 }

@@ -9,6 +9,13 @@ import type { MediaFile, Take } from './schema';
 import type { TakeContext } from './TakeContext';
 import { TakeError } from './TakeError';
 import { addFiles } from './takeRecord';
+import { createMissingThumbnails } from './thumbnails';
+
+interface ConversionCallbacks {
+  /** Prevents the start. A running conversion needs `MediaProcessor.cancelConversion`. */
+  isStopped: () => boolean;
+  onProgress: (fraction: number) => void;
+}
 
 function commitConvertedFile(
   context: TakeContext,
@@ -35,15 +42,13 @@ function commitConvertedFile(
 
 /**
  * Adds a Rec.709 copy of a log video to its take. The copy is written to a temporary file and
- * probed first, so the take never lists an incomplete conversion. `signal` only prevents the start:
- * `MediaProcessor.cancelConversion` stops a running conversion.
+ * probed first, so the take never lists an incomplete conversion.
  */
 export async function convertVideo(
   context: TakeContext,
   take: Take,
   source: MediaFile,
-  signal: AbortSignal,
-  onProgress: (fraction: number) => void,
+  { isStopped, onProgress }: ConversionCallbacks,
 ): Promise<void> {
   const { captureEngine, fileStore, generateUuid, mediaProcessor } = context;
   const { logProfile, codec, container, fps } = take;
@@ -61,7 +66,7 @@ export async function convertVideo(
 
   const temporaryPath = `${TEMPORARY_DIRECTORY}/${generateUuid()}.${container}`;
   await fileStore.createDirectory(TEMPORARY_DIRECTORY);
-  if (signal.aborted) return;
+  if (isStopped()) return;
   try {
     const bitrateBps = computeBitrateBps(source, fps, codec);
     const request = {
@@ -81,4 +86,5 @@ export async function convertVideo(
   } finally {
     await fileStore.deleteFile(temporaryPath);
   }
+  await createMissingThumbnails(context, take.id);
 }

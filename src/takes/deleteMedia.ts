@@ -4,17 +4,20 @@ import { getThumbnailDirectory, listRecordingPaths } from './paths';
 import type { TakeRecord } from './schema';
 import { listSelectedFiles, type MediaSelection } from './selection';
 import type { TakeContext } from './TakeContext';
+import { TakeError } from './TakeError';
 
 /** Deletes the library copies of every selection behind one system prompt. */
 export async function deleteLibraryCopies(
   { permissions, photoLibrary, repository }: TakeContext,
   selections: MediaSelection[],
-): Promise<'deleted' | 'declined' | 'noAccess'> {
+): Promise<'deleted' | 'declined'> {
   const assetIds = selections
     .flatMap((selection) => listSelectedFiles(repository, selection))
     .flatMap((file) => file.photoLibraryId ?? []);
   if (assetIds.length === 0) return 'deleted';
-  if (!hasReadAccess(await permissions.getPermissionStatus('library'))) return 'noAccess';
+  if (!hasReadAccess(await permissions.getPermissionStatus('library'))) {
+    throw new TakeError('noAccess', 'Deleting library assets requires read access');
+  }
   return photoLibrary.deleteAssets(assetIds);
 }
 

@@ -1,0 +1,113 @@
+import { createStore } from 'zustand/vanilla';
+
+import { hasAccess } from '@/services/Permissions';
+import { deleteFromApp, deleteLibraryCopies } from '@/takes/deleteMedia';
+import { requireFileUri } from '@/takes/locateFile';
+import { copyToLibrary, type SaveOutcome } from '@/takes/saveToLibrary';
+import type { MediaFile } from '@/takes/schema';
+import { listSelectedFiles, type MediaSelection } from '@/takes/selection';
+import type { TakeContext } from '@/takes/TakeContext';
+import { isOriginalVideo } from '@/takes/takeRecord';
+import { createExportNotice, DELETION_DECLINED_NOTICE } from '@/text/notices/libraryNotices';
+
+import type { ConversionStore } from './conversionStore';
+import type { NoticeStore } from './noticeStore';
+import type { PermissionStore } from './permissionStore';
+import { createStoreView } from './storeView';
+
+interface MediaActionState {
+  /** Only one export or deletion runs at a time. */
+  runningAction: 'export' | 'delete' | null;
+  /** Counted in selections. */
+  completedCount: number;
+  totalCount: number;
+}
+
+interface MediaActionDependencies {
+  context: TakeContext;
+  conversionStore: ConversionStore;
+  noticeStore: NoticeStore;
+  permissionStore: PermissionStore;
+}
+
+/** Exports, deletes and shares stored media at the user's request. Failures show a notice. */
+export function createMediaActionStore({
+  context,
+  conversionStore,
+  noticeStore,
+  permissionStore,
+}: MediaActionDependencies) {
+  const store = createStore<MediaActionState>(() => ({
+    runningAction: null,
+    completedCount: 0,
+    totalCount: 0,
+  }));
+
+  function advanceProgress(): void {
+    store.setState(({ completedCount }) => ({ completedCount: completedCount + 1 }));
+  }
+
+  async function exportToLibrary(selections: MediaSelection[]): Promise<void> {
+    if (store.getState().runningAction) return;
+    store.setState({ runningAction: 'export', totalCount: selections.length });
+    const { library } = permissionStore.getState();
+    if (!hasAccess(library) && library.canAskAgain)
+      await permissionStore.requestPermission('library');
+
+    const outcomes: SaveOutcome[] = [];
+    for (const selection of selections) {
+      outcomes.push(...(await copyToLibrary(context, selection)));
+      advanceProgress();
+    }
+    store.setState(store.getInitialState());
+    noticeStore.showNotice(createExportNotice(outcomes));
+  }
+
+  async function deleteSelection(selection: MediaSelection): Promise<void> {
+    const deletesVideo = listSelectedFiles(context.repository, selection).some(isOriginalVideo);
+    // Queued before the cancellation, so that an automatic save does not copy the files first.
+    const deletion = deleteFromApp(context, selection);
+    await Promise.all([
+      deletion,
+      deletesVideo && conversionStore.cancelConversion(selection.takeId),
+    ]);
+  }
+
+  /** Call after the user has confirmed. Resolves with whether everything was deleted. */
+  async function deleteMedia(
+    selections: MediaSelection[],
+    libraryCopies: 'keep' | 'delete',
+  ): Promise<boolean> {
+    if (store.getState().runningAction) return false;
+    store.setState({ runningAction: 'delete', totalCount: selections.length });
+    try {
+      if (
+        libraryCopies === 'delete' &&
+        (await deleteLibraryCopies(context, selections)) === 'declined'
+      ) {
+        noticeStore.showNotice(DELETION_DECLINED_NOTICE);
+        return false;
+      }
+      for (const selection of selections) {
+        await deleteSelection(selection);
+        advanceProgress();
+      }
+      return true;
+    } catch (error) {
+      noticeStore.showError('Couldn’t delete', error);
+      return false;
+    } finally {
+      store.setState(store.getInitialState());
+    }
+  }
+
+  async function shareFile(file: MediaFile): Promise<void> {
+    try {
+      await context.shareSheet.shareFile(await requireFileUri(context, file));
+    } catch (error) {
+      noticeStore.showError('Couldn’t share', error);
+    }
+  }
+
+  return { ...createStoreView(store), exportToLibrary, deleteMedia, shareFile };
+}

@@ -1,0 +1,51 @@
+import type { Notice } from '@/text/notices/Notice';
+import { RECORDING_NOTICES } from '@/text/notices/recordingNotices';
+
+import type { AudioStore } from './audioStore';
+import { selectIsStorageLow, type ConditionStore } from './conditionStore';
+import type { NoticeStore } from './noticeStore';
+import { selectIsCapturing, type RecordingStore } from './recordingStore';
+
+/** Fewer drops are not visible, and are not worth interrupting the creator for. */
+const DROPPED_FRAME_WARNING_COUNT = 3;
+
+interface WarningDependencies {
+  audioStore: AudioStore;
+  conditionStore: ConditionStore;
+  noticeStore: NoticeStore;
+  recordingStore: RecordingStore;
+}
+
+/** Warns during a take before it is stopped or spoiled. A lasting condition warns once per take. */
+export function watchTakeWarnings({
+  audioStore,
+  conditionStore,
+  noticeStore,
+  recordingStore,
+}: WarningDependencies): void {
+  const shownNotices = new Set<Notice>();
+
+  function showNoticeOnce(notice: Notice): void {
+    if (!shownNotices.has(notice)) noticeStore.showNotice(notice);
+    shownNotices.add(notice);
+  }
+
+  function checkConditions(): void {
+    const recording = recordingStore.getState();
+    const conditions = conditionStore.getState();
+    if (!selectIsCapturing(recording)) return shownNotices.clear();
+    if (selectIsStorageLow(conditions)) showNoticeOnce(RECORDING_NOTICES.storageLow);
+    if (conditions.thermalState !== 'nominal') showNoticeOnce(RECORDING_NOTICES.hotPhone);
+    if (recording.droppedFrameCount >= DROPPED_FRAME_WARNING_COUNT)
+      showNoticeOnce(RECORDING_NOTICES.droppedFrames);
+  }
+
+  recordingStore.subscribe(checkConditions);
+  conditionStore.subscribe(checkConditions);
+  audioStore.subscribe(({ input }, previous) => {
+    const wasUnplugged = input?.isBuiltIn && previous.input?.isBuiltIn === false;
+    if (wasUnplugged && selectIsCapturing(recordingStore.getState())) {
+      noticeStore.showNotice(RECORDING_NOTICES.microphoneUnplugged);
+    }
+  });
+}
