@@ -70,7 +70,11 @@ function PermissionControl({ kind, status, onRequest }: PermissionRowProps) {
     );
   }
   return (
-    <Text variant="footnote" font="semibold" color={kind === 'library' ? 'textSecondary' : 'danger'}>
+    <Text
+      variant="footnote"
+      font="semibold"
+      color={kind === 'library' ? 'textSecondary' : 'danger'}
+    >
       Off
     </Text>
   );

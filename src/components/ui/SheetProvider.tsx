@@ -18,7 +18,12 @@ export function SheetProvider({ children }: PropsWithChildren) {
   return (
     <OpenSheetCountContext value={setOpenSheetCount}>
       <PortalProvider>
-        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.screens}>
+        <View
+          role="main"
+          aria-hidden={openSheetCount > 0}
+          collapsable={false}
+          style={styles.screens}
+        >
           {children}
         </View>
       </PortalProvider>
