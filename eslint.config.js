@@ -63,6 +63,7 @@ const NETWORK_METHODS = [
 const NETWORK_MESSAGE = 'Tallwide makes no network connection.';
 const networkImports = {
   group: ['expo/fetch', 'expo-updates', 'expo-file-system/legacy'],
+  allowImportNames: ['copyAsync', 'readDirectoryAsync'],
   message: NETWORK_MESSAGE,
 };
 
