@@ -2,9 +2,11 @@ import { ContentStore } from './ContentStore';
 import { createCanvasRenderer } from './createCanvasRenderer';
 import { loadScene } from './loadScene';
 import { persistStorage } from './persistStorage';
+import { renderSample } from './renderSample';
 import type { Scenario } from './scenario';
 import { DEFAULT_FREE_BYTES } from '../devices/defaultFreeBytes';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { generateTakes } from '../samples/generateTakes';
 
 const VOLUME_BUTTON_KEY = 'v';
 
@@ -27,6 +29,7 @@ export async function createBrowserServices(scenario: Scenario): Promise<FakeSer
   const services = createFakeServices({ ...options, renderer });
 
   if (takeCount === undefined) await persistStorage(services.storage, contents);
+  else await generateTakes(services.storage, takeCount, (sample) => renderSample(contents, sample));
   services.storage.setFreeBytes(freeMb === undefined ? DEFAULT_FREE_BYTES : freeMb * 1_000_000);
   forwardWindowEvents(services);
   return services;

@@ -9,7 +9,13 @@ const SCENE_MODULES: Record<SceneName, number> = {
   dusk: require('../scenes/scene-dusk.jpg'),
 };
 
-export async function loadScene(name: SceneName): Promise<ImageBitmap> {
+const sceneByName: Partial<Record<SceneName, Promise<ImageBitmap>>> = {};
+
+async function decodeScene(name: SceneName): Promise<ImageBitmap> {
   const response = await fetch(Asset.fromModule(SCENE_MODULES[name]).uri);
   return createImageBitmap(await response.blob());
+}
+
+export function loadScene(name: SceneName): Promise<ImageBitmap> {
+  return (sceneByName[name] ??= decodeScene(name));
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { DEVICE_PROFILES, type DeviceName } from '../devices';
 import { PERMISSION_KINDS, PERMISSION_SCENARIOS } from '../fakes/FakePermissions';

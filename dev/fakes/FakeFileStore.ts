@@ -1,6 +1,7 @@
 import type { FileStore } from '@/services/FileStore';
+import { getFileName, getParentPath } from '@/takes/paths';
 
-import { type FakeFile, type FakeStorage, getParentPath } from './FakeStorage';
+import type { FakeFile, FakeStorage } from './FakeStorage';
 import type { MediaRenderer } from './MediaRenderer';
 
 const ASSET_URI_PREFIX = 'ph://';
@@ -35,7 +36,7 @@ export class FakeFileStore implements FileStore {
 
   async listDirectory(path: string) {
     return Array.from(this.storage.directories.get(path) ?? [], (childPath) => ({
-      name: childPath.slice(childPath.lastIndexOf('/') + 1),
+      name: getFileName(childPath),
       isDirectory: this.storage.directories.has(childPath),
     }));
   }

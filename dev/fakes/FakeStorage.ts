@@ -1,4 +1,5 @@
 import type { PermissionKind, PermissionStatus } from '@/services/Permissions';
+import { getParentPath } from '@/takes/paths';
 import type { PixelSize, VideoProbe } from '@modules/capture-engine/contract';
 
 export interface FakeFile {
@@ -12,10 +13,6 @@ export interface FakeFile {
 
 export interface FakeAsset extends FakeFile {
   isInCloud?: boolean;
-}
-
-export function getParentPath(path: string): string {
-  return path.slice(0, Math.max(path.lastIndexOf('/'), 0));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { clampValue } from '@/capture/clamp';
 import {
   type CapturePlan,
   type DeviceCaps,
@@ -19,10 +20,6 @@ interface Metering {
 }
 
 const DEFAULT_METERING: Metering = { focusPoint: null, isLocked: false, exposureBiasEv: 0 };
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Two plans with the same key differ only in crops, rotations and output sizes. */
 function getStreamKey(plan: CapturePlan): string {
@@ -46,7 +43,7 @@ export class CameraSession {
   }
 
   requiresRestart(plan: CapturePlan): boolean {
-    return this.state === 'failed' || getStreamKey(plan) !== getStreamKey(this.plan);
+    return this.state !== 'running' || getStreamKey(plan) !== getStreamKey(this.plan);
   }
 
   getMetering(outputKind: OutputKind): Metering {
@@ -64,6 +61,12 @@ export class CameraSession {
 
   resetFocus(): void {
     this.meteringByCameraId.clear();
+  }
+
+  resetControls(): void {
+    this.resetFocus();
+    this.verticalZoom = 1;
+    this.isTorchEnabled = false;
   }
 
   setExposureBias(outputKind: OutputKind, biasEv: number): void {

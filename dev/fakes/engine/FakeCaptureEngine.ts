@@ -77,16 +77,15 @@ export class FakeCaptureEngine implements CaptureEngine {
       return;
     }
 
+    const isInterrupted = this.session
+      ? this.session.state === 'interrupted'
+      : fault === 'preview-interrupted';
     this.session = validatedSession;
     clearInterval(this.audioLevelTimer);
     this.audioLevelTimer = setInterval(() => this.reportAudioLevel(), AUDIO_LEVEL_INTERVAL_MS);
     this.events.emitEvent('thermalStateChanged', { state: this.thermalState });
     this.events.emitEvent('audioInputChanged', this.audioInput);
-    await this.simulatePreviewState('running');
-    if (fault === 'preview-interrupted') {
-      // An interruption arrives only after this call has resolved.
-      setTimeout(() => this.simulatePreviewState('interrupted'), AUDIO_LEVEL_INTERVAL_MS);
-    }
+    await this.simulatePreviewState(isInterrupted ? 'interrupted' : 'running');
   }
 
   async stopPreview() {
@@ -165,6 +164,7 @@ export class FakeCaptureEngine implements CaptureEngine {
   /** Any state but `running` ends the active take with `cameraDisconnected`. */
   async simulatePreviewState(state: PreviewState): Promise<void> {
     if (!this.session) return;
+    if (this.session.state === 'interrupted') this.session.resetControls();
     this.session.state = state;
     this.events.emitEvent('previewStateChanged', { state });
     if (state !== 'running') await this.simulateStop('cameraDisconnected');

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export * from './accessibility';
+export * from './app';
+export * from './fixtures';
+export * from './media';
