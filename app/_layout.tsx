@@ -1,23 +1,24 @@
-import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { GuardedStack } from '@/components/shell/GuardedStack';
+import { NoticeHost } from '@/components/shell/NoticeHost';
 import { SheetProvider } from '@/components/ui/SheetProvider';
-import { colors, fontSources } from '@/theme';
+import { useLaunch } from '@/hooks/useLaunch';
 
-const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.background } };
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 
 export default function RootLayout() {
-  const [areFontsLoaded] = useFonts(fontSources);
-  if (!areFontsLoaded) return null;
+  const { isReady } = useLaunch();
+  if (!isReady) return null;
 
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />
       <SheetProvider>
-        <Stack screenOptions={SCREEN_OPTIONS} />
+        <GuardedStack />
       </SheetProvider>
+      <NoticeHost />
     </GestureHandlerRootView>
   );
 }

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { useStore } from 'zustand';
+
+import { GateLayout } from '@/components/permissions/GateLayout';
+import { getGateText } from '@/components/permissions/gateText';
+import { PermissionRow } from '@/components/permissions/PermissionRow';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { useStores } from '@/hooks/useStores';
+import type { PermissionKind } from '@/services/Permissions';
+import { selectHasCaptureAccess } from '@/stores/permissionStore';
+
+const REQUIRED_KINDS: PermissionKind[] = ['camera', 'microphone'];
+const ALL_KINDS: PermissionKind[] = [...REQUIRED_KINDS, 'library'];
+
+export default function PermissionsScreen() {
+  const { permissionStore } = useStores();
+  const statuses = useStore(permissionStore);
+  const isCameraDenied = statuses.camera.state === 'denied';
+  const isMicrophoneDenied = statuses.microphone.state === 'denied';
+  const isDenied = isCameraDenied || isMicrophoneDenied;
+
+  return (
+    <GateLayout
+      {...getGateText(isCameraDenied, isMicrophoneDenied)}
+      isDenied={isDenied}
+      permissionList={
+        <RowGroup>
+          {(isDenied ? REQUIRED_KINDS : ALL_KINDS).map((kind) => (
+            <PermissionRow
+              key={kind}
+              kind={kind}
+              status={statuses[kind]}
+              onRequest={() => permissionStore.requestPermission(kind)}
+            />
+          ))}
+        </RowGroup>
+      }
+      action={
+        isDenied ? (
+          <Button
+            label="Open Settings"
+            variant="accent"
+            onPress={permissionStore.openSystemSettings}
+          />
+        ) : (
+          <Button
+            label="Continue"
+            variant="accent"
+            accessibilityHint="Needs camera and microphone access"
+            disabled={!selectHasCaptureAccess(statuses)}
+            onPress={() => router.dismissTo('/')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,18 @@
+export function getGateText(isCameraDenied: boolean, isMicrophoneDenied: boolean) {
+  if (isCameraDenied && isMicrophoneDenied) {
+    return {
+      title: 'Camera and microphone are off',
+      message: 'Tallwide can’t record without them. Turn them on in Settings, then come back.',
+    };
+  }
+  if (isCameraDenied || isMicrophoneDenied) {
+    return {
+      title: `${isCameraDenied ? 'Camera' : 'Microphone'} access is off`,
+      message: 'Tallwide can’t record without it. Turn it on in Settings, then come back.',
+    };
+  }
+  return {
+    title: 'One take. Tall and wide.',
+    message: 'Tallwide records a vertical and a horizontal video at once. It never goes online.',
+  };
+}

@@ -1,0 +1,34 @@
+import { RowGroup } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+
+import { explainMissingLog } from './limitationText';
+import type { FormatSectionProps } from './SectionProps';
+
+export function ColorSection({ setup, catalog, disabled, onChange }: FormatSectionProps) {
+  const hasAnyLogFormat = Object.values(catalog)
+    .flat()
+    .some(({ logProfile }) => logProfile !== null);
+
+  return (
+    <Section label="Color">
+      <RowGroup>
+        <SwitchRow
+          title="Record in log"
+          description={explainMissingLog(setup, catalog)}
+          value={setup.settings.logEnabled}
+          onChange={(logEnabled) => onChange({ logEnabled })}
+          disabled={disabled || setup.format.logProfile === null}
+        />
+        {hasAnyLogFormat && (
+          <SwitchRow
+            title="Convert log to Rec.709 on save"
+            value={setup.settings.autoConvertRec709}
+            onChange={(autoConvertRec709) => onChange({ autoConvertRec709 })}
+            disabled={disabled}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
