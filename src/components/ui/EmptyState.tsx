@@ -1,43 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { type ColorName, colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Button } from './Button';
-import { Icon } from './Icon';
-import { Mark } from './Mark';
-import { Text } from './Text';
+import { StatusMessage, type StatusMessageProps } from './StatusMessage';
 
-interface EmptyStateProps {
-  title: string;
-  message: string;
-  /** Replaces the logo, for an error. */
-  icon?: LucideIcon;
-  iconColor?: ColorName;
+interface EmptyStateProps extends StatusMessageProps {
   action?: { label: string; icon?: LucideIcon; onPress: () => void };
 }
 
 /** Fills its parent with what is missing or went wrong, and what to do next. */
-export function EmptyState({ title, message, icon, iconColor, action }: EmptyStateProps) {
+export function EmptyState({ action, ...props }: EmptyStateProps) {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <View style={styles.topSpacer} />
-      {icon ? (
-        <View style={styles.iconCircle}>
-          <Icon icon={icon} color={iconColor} size={32} />
-        </View>
-      ) : (
-        <Mark size={96} horizontalColor="borderStrong" />
-      )}
-      <View style={styles.text}>
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </View>
-      {action && <Button variant="accent" {...action} />}
+      <StatusMessage {...props} />
+      {action && <Button variant="accent" style={styles.action} {...action} />}
       <View style={styles.bottomSpacer} />
     </ScrollView>
   );
@@ -48,6 +27,5 @@ const styles = StyleSheet.create({
   // The content sits above the middle, where it appears centered.
   topSpacer: { flexGrow: 2 },
   bottomSpacer: { flexGrow: 3 },
-  iconCircle: { padding: spacing.xl, borderRadius: radii.pill, backgroundColor: colors.surface },
-  text: { maxWidth: 320, gap: spacing.sm, marginTop: spacing.lg, marginBottom: spacing.xl },
+  action: { marginTop: spacing.xl },
 });

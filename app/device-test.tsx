@@ -1,0 +1,26 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
+
+import { DeviceTest } from '@/components/deviceTest/DeviceTest';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useDeviceCaps } from '@/hooks/useDeviceCaps';
+
+export default function DeviceTestScreen() {
+  const { capture, isLoading, retryLoading } = useDeviceCaps();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Test this phone" />
+      {capture && <DeviceTest target={capture} />}
+      {!capture && !isLoading && (
+        <EmptyState
+          icon={VideoOff}
+          title="Camera unavailable"
+          message="Tallwide found no format to test. Close other camera apps and try again."
+          action={{ label: 'Try again', onPress: retryLoading }}
+        />
+      )}
+    </Screen>
+  );
+}

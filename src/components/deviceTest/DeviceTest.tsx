@@ -1,0 +1,40 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { listAllFormats, type TestTarget } from '@/deviceTest/runDeviceTest';
+import { useDeviceTest } from '@/hooks/useDeviceTest';
+
+import { describeTestError } from './reportText';
+import { RunningTest } from './RunningTest';
+import { TestIntro } from './TestIntro';
+import { TestResults } from './TestResults';
+
+export function DeviceTest({ target }: { target: TestTarget }) {
+  const { state, startTest, resetTest } = useDeviceTest(target);
+
+  switch (state.phase) {
+    case 'idle':
+      return <TestIntro target={target} onStart={startTest} />;
+    case 'running':
+      return (
+        <RunningTest
+          scope={state.scope}
+          progress={state.progress}
+          formatCount={listAllFormats(target.catalog).length}
+          onCancel={resetTest}
+        />
+      );
+    case 'finished':
+      return <TestResults report={state.report} onReset={resetTest} />;
+    case 'failed':
+      return (
+        <EmptyState
+          icon={CircleAlert}
+          iconColor="danger"
+          title="The test didn’t finish"
+          message={describeTestError(state.error)}
+          action={{ label: 'Try again', onPress: () => startTest(state.scope) }}
+        />
+      );
+  }
+}

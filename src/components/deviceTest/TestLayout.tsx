@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScrollColumn } from '@/components/ui/Screen';
+import { sizes, spacing } from '@/theme';
+
+type TestLayoutProps = PropsWithChildren<{ summary: ReactNode; actions: ReactNode }>;
+
+/** Puts the summary above the details, or beside them when sideways. The actions stay in view. */
+export function TestLayout({ summary, actions, children }: TestLayoutProps) {
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const isLandscape = width > height;
+
+  return (
+    <View style={styles.columns}>
+      {isLandscape && (
+        <View style={styles.column}>
+          <ScrollColumn>
+            <View style={styles.content}>{summary}</View>
+          </ScrollColumn>
+        </View>
+      )}
+      <View style={styles.column}>
+        <ScrollColumn>
+          <View style={styles.content}>
+            {!isLandscape && summary}
+            {children}
+          </View>
+        </ScrollColumn>
+        <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.lg) }]}>
+          {actions}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  column: { flex: 1, maxWidth: sizes.maxContentWidth },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  actions: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+});
