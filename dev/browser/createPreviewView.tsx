@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import type { PreviewViewProps } from '@modules/capture-engine/contract';
+import type { OutputKind, PreviewViewProps } from '@modules/capture-engine/contract';
 
 import { getContext } from './canvas';
 import { drawOutput } from './drawOutput';
@@ -11,14 +11,18 @@ const PREVIEW_FPS = 20;
 const MAX_PIXEL_RATIO = 2;
 
 export function createPreviewView(scene: ImageBitmap, getSession: () => CameraSession | null) {
+  const latestCanvasByKind = new Map<OutputKind, HTMLCanvasElement>();
+
   return function PreviewView({ outputKind, style }: PreviewViewProps) {
     const canvasRef = useRef<HTMLCanvasElement>(null);
 
     useEffect(() => {
+      const canvas = canvasRef.current;
+      if (!canvas) return;
+      latestCanvasByKind.set(outputKind, canvas);
       const timer = setInterval(() => {
-        const canvas = canvasRef.current;
         const session = getSession();
-        if (!canvas || session?.state !== 'running') return;
+        if (latestCanvasByKind.get(outputKind) !== canvas || session?.state !== 'running') return;
         const pixelRatio = Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO);
         canvas.width = canvas.clientWidth * pixelRatio;
         canvas.height = canvas.clientHeight * pixelRatio;

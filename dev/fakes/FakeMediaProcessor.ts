@@ -15,7 +15,8 @@ export class FakeMediaProcessor implements MediaProcessor {
   constructor(private readonly phone: FakePhone) {}
 
   async probeVideo(uri: string) {
-    const media = this.phone.fileStore.readUri(uri)?.media;
+    const { media, isInaccessible } = this.phone.fileStore.readUri(uri) ?? {};
+    assertCondition(!isInaccessible, 'ERR_FILE_ACCESS', `uri ${uri} cannot be opened`);
     if (media?.type !== 'video' || media.durationMs <= 0) return null;
     return { width: media.width, height: media.height, durationMs: media.durationMs };
   }

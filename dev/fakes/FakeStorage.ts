@@ -7,6 +7,8 @@ export interface FakeFile {
   modifiedAtMs: number;
   /** What a probe finds. Null for a damaged file. */
   media: ({ type: 'video' } & VideoProbe) | ({ type: 'image' } & PixelSize) | null;
+  /** The file exists but cannot be opened for reading. */
+  isInaccessible?: boolean;
   /** Names the file's bytes in the `MediaRenderer`. Absent when nothing was rendered. */
   contentId?: string;
 }
