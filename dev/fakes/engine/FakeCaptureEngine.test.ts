@@ -1,4 +1,3 @@
-import { advanceTime } from '../../../test/support/fakeClock';
 import { createHarness, expectRejectionCode } from '../../../test/support/fakeEngineHarness';
 
 describe('preconditions', () => {
