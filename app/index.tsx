@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function CameraScreen() {
-  return <Text>Tallwide</Text>;
-}
+export { CameraScreen as default } from '@/components/camera/CameraScreen';

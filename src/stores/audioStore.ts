@@ -7,6 +7,7 @@ import type { PreviewStore } from './previewStore';
 import { createStoreView } from './storeView';
 
 const MIN_PEAK_DB = -120;
+const METER_FLOOR_DB = -60;
 const CLIPPING_THRESHOLD_DB = -0.5;
 /** Below the noise floor of a working microphone in a quiet room. */
 const SILENCE_THRESHOLD_DB = -70;
@@ -18,6 +19,11 @@ interface AudioState {
   peakDb: number;
   input: AudioInput | null;
   warning: 'clipping' | 'silence' | null;
+}
+
+/** Returns how much of the meter is lit, from 0 to 1. */
+export function selectMeterFraction({ peakDb }: AudioState): number {
+  return Math.max(0, 1 - peakDb / METER_FLOOR_DB);
 }
 
 export function createAudioStore(captureEngine: CaptureEngine, previewStore: PreviewStore) {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { computePlanBitrates } from '@/capture/bitrate';
-import { estimateSecondsLeft } from '@/capture/storage';
+import { estimateSecondsLeft, START_THRESHOLD_BYTES } from '@/capture/storage';
 import type { CaptureEngine } from '@/services/CaptureEngine';
 import type { ThermalState } from '@modules/capture-engine/contract';
 
@@ -20,6 +20,11 @@ interface ConditionState {
 
 export function selectIsStorageLow({ secondsLeft }: ConditionState): boolean {
   return secondsLeft !== null && secondsLeft < LOW_STORAGE_SECONDS;
+}
+
+/** True while a new take would be refused. */
+export function selectIsStorageFull({ freeBytes }: ConditionState): boolean {
+  return freeBytes !== null && freeBytes < START_THRESHOLD_BYTES;
 }
 
 /** Tracks the two conditions that can end a take: free storage and temperature. */

@@ -1,14 +1,16 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { clampValue } from '@/capture/clamp';
 import { mapPreviewPointToSensor } from '@/capture/coordinates';
 import { createOutputPair, type OutputPair } from '@/capture/outputPair';
+import { translateCropRect } from '@/capture/reframe';
 import type { CaptureEngine } from '@/services/CaptureEngine';
 import {
-  OUTPUT_KINDS,
   type CapturePlan,
   type NormalizedPoint,
   type OutputKind,
+  type OutputPlan,
   type PixelRect,
 } from '@modules/capture-engine/contract';
 
@@ -18,9 +20,8 @@ import { createStoreView } from './storeView';
 
 export const MAX_EXPOSURE_BIAS_EV = 2;
 
-export interface FocusTarget {
-  outputKind: OutputKind;
-  previewPoint: NormalizedPoint;
+interface FocusTarget {
+  sensorPoint: NormalizedPoint;
   biasEv: number;
   isLocked: boolean;
 }
@@ -30,6 +31,8 @@ interface ControlState {
   isTorchEnabled: boolean;
   /** One target per camera: with a single lens, at most one of the two is set. */
   focusTargets: Partial<OutputPair<FocusTarget>>;
+  /** While true, a drag on a preview moves its crop. */
+  isReframing: boolean;
   /** The crops that the user has moved away from the plan's. */
   cropRects: Partial<OutputPair<PixelRect>>;
 }
@@ -50,10 +53,17 @@ export function createControlStore({
     zoomFactor: 1,
     isTorchEnabled: false,
     focusTargets: {},
+    isReframing: false,
     cropRects: {},
   }));
+  let dragOrigins: Partial<OutputPair<OutputPlan>> = {};
+
+  const getCamera = (outputKind: OutputKind) =>
+    setupStore.getState().setup?.format.sources[outputKind].camera;
 
   setupStore.subscribe((current, previous) => {
+    // A drag that began on the previous plan would send a crop of the wrong size.
+    dragOrigins = {};
     if (current.setup?.format !== previous.setup?.format) store.setState(store.getInitialState());
     else if (current.deviceOrientation !== previous.deviceOrientation)
       store.setState({ cropRects: {} });
@@ -105,20 +115,19 @@ export function createControlStore({
     );
   }
 
+  /** A camera that cannot lock only focuses. */
   async function setFocusTarget(
     outputKind: OutputKind,
     previewPoint: NormalizedPoint,
-    isLocked: boolean,
+    shouldLock: boolean,
   ): Promise<void> {
     const plan = getReframedPlan();
     if (!plan) return;
     const sensorPoint = mapPreviewPointToSensor(previewPoint, plan[outputKind]);
+    const isLocked = shouldLock && getCamera(outputKind)?.supportsLock === true;
     const otherTargets =
       plan.vertical.cameraId === plan.horizontal.cameraId ? {} : store.getState().focusTargets;
-    const focusTargets = {
-      ...otherTargets,
-      [outputKind]: { outputKind, previewPoint, biasEv: 0, isLocked },
-    };
+    const focusTargets = { ...otherTargets, [outputKind]: { sensorPoint, biasEv: 0, isLocked } };
     await applyControl('focusTargets', focusTargets, 'Couldn’t focus there', async () => {
       await captureEngine.setExposureBias(outputKind, 0);
       if (isLocked) await captureEngine.lockFocusPoint(outputKind, sensorPoint);
@@ -127,13 +136,17 @@ export function createControlStore({
   }
 
   /** Does nothing until the output has a focus target. */
-  async function setExposureBias(outputKind: OutputKind, requestedEv: number): Promise<void> {
+  async function adjustExposureBias(outputKind: OutputKind, deltaEv: number): Promise<void> {
     const { focusTargets } = store.getState();
     const target = focusTargets[outputKind];
-    const camera = setupStore.getState().setup?.format.sources[outputKind].camera;
+    const camera = getCamera(outputKind);
     if (!target || !camera) return;
-    const supportedEv = clampValue(requestedEv, camera.minExposureBiasEv, camera.maxExposureBiasEv);
-    const biasEv = clampValue(supportedEv, -MAX_EXPOSURE_BIAS_EV, MAX_EXPOSURE_BIAS_EV);
+    const biasEv = clampValue(
+      target.biasEv + deltaEv,
+      Math.max(camera.minExposureBiasEv, -MAX_EXPOSURE_BIAS_EV),
+      Math.min(camera.maxExposureBiasEv, MAX_EXPOSURE_BIAS_EV),
+    );
+    if (biasEv === target.biasEv) return;
     await applyControl(
       'focusTargets',
       { ...focusTargets, [outputKind]: { ...target, biasEv } },
@@ -148,23 +161,35 @@ export function createControlStore({
     );
   }
 
-  function setCropRect(outputKind: OutputKind, cropRect: PixelRect): Promise<void> {
-    const cropRects = { ...store.getState().cropRects, [outputKind]: cropRect };
-    return applyControl('cropRects', cropRects, 'Couldn’t reframe', () =>
-      captureEngine.setCropRect(outputKind, cropRect),
+  function toggleReframing(): void {
+    store.setState(({ isReframing }) => ({ isReframing: !isReframing }));
+  }
+
+  async function setCropRect(outputKind: OutputKind, cropRect: PixelRect): Promise<void> {
+    const centeredRect = setupStore.getState().plan?.[outputKind].cropRect;
+    const { cropRects } = store.getState();
+    if (shallow(cropRect, cropRects[outputKind] ?? centeredRect)) return;
+    await applyControl(
+      'cropRects',
+      { ...cropRects, [outputKind]: shallow(cropRect, centeredRect) ? undefined : cropRect },
+      'Couldn’t reframe',
+      () => captureEngine.setCropRect(outputKind, cropRect),
     );
   }
 
-  async function resetCropRects(): Promise<void> {
+  function beginCropDrag(outputKind: OutputKind): void {
+    dragOrigins[outputKind] = getReframedPlan()?.[outputKind];
+  }
+
+  /** `translation` is measured from `beginCropDrag`, in fractions of the preview. */
+  async function dragCrop(outputKind: OutputKind, translation: NormalizedPoint): Promise<void> {
+    const origin = dragOrigins[outputKind];
+    if (origin) await setCropRect(outputKind, translateCropRect(origin, translation));
+  }
+
+  async function resetCrop(outputKind: OutputKind): Promise<void> {
     const { plan } = setupStore.getState();
-    if (!plan) return;
-    await applyControl('cropRects', {}, 'Couldn’t reframe', () =>
-      Promise.all(
-        OUTPUT_KINDS.map((outputKind) =>
-          captureEngine.setCropRect(outputKind, plan[outputKind].cropRect),
-        ),
-      ),
-    );
+    if (plan) await setCropRect(outputKind, plan[outputKind].cropRect);
   }
 
   /** Call after the cameras have restarted: the engine has then reset its controls. */
@@ -180,10 +205,12 @@ export function createControlStore({
     setZoom,
     toggleTorch,
     setFocusTarget,
-    setExposureBias,
+    adjustExposureBias,
     resetFocus,
-    setCropRect,
-    resetCropRects,
+    toggleReframing,
+    beginCropDrag,
+    dragCrop,
+    resetCrop,
     restoreControls,
   };
 }

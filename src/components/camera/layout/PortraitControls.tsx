@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useIsTakeActive } from '@/hooks/useCameraState';
+import { sizes, spacing } from '@/theme';
+
+import { PORTRAIT_CONTROLS_HEIGHT } from './cameraLayout';
+import { LastTakeButton } from '../controls/LastTakeButton';
+import { ModeSwitch } from '../controls/ModeSwitch';
+import { PauseButton } from '../controls/PauseButton';
+import { RecordButton } from '../controls/RecordButton';
+import { ShutterButton } from '../controls/ShutterButton';
+import { SwitchCameraButton } from '../controls/SwitchCameraButton';
+import { CompactTimer } from '../status/Timer';
+
+export function PortraitControls({ hasLargeTimer }: { hasLargeTimer: boolean }) {
+  const isTakeActive = useIsTakeActive();
+  return (
+    <View style={styles.controls}>
+      <View style={styles.modeRow}>
+        {isTakeActive && !hasLargeTimer ? <CompactTimer /> : <ModeSwitch />}
+      </View>
+      <View style={styles.buttonRow}>
+        <View style={styles.slot}>
+          <LastTakeButton />
+        </View>
+        <View style={styles.slot}>{isTakeActive && <PauseButton />}</View>
+        <RecordButton />
+        <View style={styles.slot}>
+          <ShutterButton />
+        </View>
+        <View style={styles.slot}>
+          <SwitchCameraButton />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexGrow: 1,
+    flexBasis: PORTRAIT_CONTROLS_HEIGHT,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+  },
+  modeRow: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  buttonRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+  },
+  // Equal widths keep the record button centered while a neighbor is hidden.
+  slot: { width: 48, alignItems: 'center' },
+});

@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { useReframedOutput } from '@/hooks/useCameraState';
+import { useStores } from '@/hooks/useStores';
+import { OUTPUT_KIND_LABELS } from '@/text/labels';
+import { colors, radii, spacing } from '@/theme';
+import type { OutputKind } from '@modules/capture-engine/contract';
+
+import { createSliderProps } from '../sliderAccessibility';
+import { overlayStyles } from './overlayStyles';
+import { getReframeRange, type ReframeRange } from './reframeRange';
+import { ResetButton } from './ResetButton';
+
+const STEP_FRACTION = 0.125;
+
+const AXES = {
+  x: { flexDirection: 'row', startIcon: ChevronLeft, endIcon: ChevronRight, origin: 'left' },
+  y: { flexDirection: 'column', startIcon: ChevronUp, endIcon: ChevronDown, origin: 'top' },
+} as const;
+
+export function ReframeOverlay({ outputKind }: { outputKind: OutputKind }) {
+  const { controlStore } = useStores();
+  const output = useReframedOutput(outputKind);
+  const isCentered = useStore(controlStore, ({ cropRects }) => cropRects[outputKind] === undefined);
+  const range = output && getReframeRange(output);
+
+  return (
+    <>
+      {range && <ReframeArrows outputKind={outputKind} range={range} />}
+      {isCentered ? (
+        <Badge
+          label={range ? 'Drag' : 'Full view'}
+          variant={range ? 'overlayAccent' : 'overlay'}
+          style={overlayStyles.topLeft}
+        />
+      ) : (
+        <ResetButton
+          text="Reset"
+          label={`Reset ${outputKind} frame`}
+          onPress={() => controlStore.resetCrop(outputKind)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Points to each side on which the sensor has more picture. */
+function ReframeArrows({ outputKind, range }: { outputKind: OutputKind; range: ReframeRange }) {
+  const { controlStore } = useStores();
+  const { axis, fraction, length } = range;
+  const { flexDirection, startIcon, endIcon, origin } = AXES[axis];
+
+  function moveCrop(direction: number) {
+    // The crop moves against the direction of a drag.
+    const translation = { x: 0, y: 0, [axis]: -direction * STEP_FRACTION * length };
+    controlStore.beginCropDrag(outputKind);
+    void controlStore.dragCrop(outputKind, translation);
+  }
+
+  const sliderProps = createSliderProps({
+    label: `${OUTPUT_KIND_LABELS[outputKind]} frame position`,
+    fraction,
+    valueText: `${Math.round(fraction * 100)}% from the ${origin}`,
+    onStep: moveCrop,
+  });
+  return (
+    <View {...sliderProps} style={[overlayStyles.centered, styles.arrows, { flexDirection }]}>
+      <Arrow icon={startIcon} isVisible={fraction > 0} />
+      <Arrow icon={endIcon} isVisible={fraction < 1} />
+    </View>
+  );
+}
+
+function Arrow({ icon, isVisible }: { icon: LucideIcon; isVisible: boolean }) {
+  return (
+    <View style={[styles.arrow, !isVisible && styles.hidden]}>
+      <Icon icon={icon} color="accent" size={16} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  arrows: { justifyContent: 'space-between', padding: spacing.sm, pointerEvents: 'none' },
+  arrow: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.overlay },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,64 @@
+import { clampValue } from '@/capture/clamp';
+import { mapCropRectToPreview } from '@/capture/coordinates';
+import type { NormalizedPoint, OutputPlan } from '@modules/capture-engine/contract';
+
+import type { ViewSize } from '../layout/cameraLayout';
+
+export const EXPOSURE_THUMB_SIZE = 24;
+
+const MAX_SQUARE_SIZE = 68;
+const MARGIN = 4;
+/** Holds the longest label at the largest text size. */
+const LABEL_SIZE = { width: 80, height: 24 };
+/** The strip at the top of a preview that holds its reset button. */
+const BUTTON_CLEARANCE = 32;
+
+function mapSensorPointToPreview({ x, y }: NormalizedPoint, output: OutputPlan): NormalizedPoint {
+  const { width, height } = output.sourceSize;
+  const pointRect = { x: x * width, y: y * height, width: 0, height: 0 };
+  const point = mapCropRectToPreview({ ...output, cropRect: pointRect });
+  const crop = mapCropRectToPreview(output);
+  return { x: (point.x - crop.x) / crop.width, y: (point.y - crop.y) / crop.height };
+}
+
+function centerWithinBounds(x: number, y: number, { width, height }: ViewSize, bounds: ViewSize) {
+  return {
+    left: Math.round(clampValue(x - width / 2, MARGIN, bounds.width - width - MARGIN)),
+    top: Math.round(clampValue(y - height / 2, MARGIN, bounds.height - height - MARGIN)),
+    width,
+    height,
+  };
+}
+
+/**
+ * Positions the focus square, its exposure slider and its label inside the preview. The square
+ * stays on `sensorPoint` through a reframe or a rotation, and stops at the nearest edge.
+ */
+export function computeFocusLayout(
+  sensorPoint: NormalizedPoint,
+  output: OutputPlan,
+  bounds: ViewSize,
+) {
+  const { x, y } = mapSensorPointToPreview(sensorPoint, output);
+  const side = Math.min(MAX_SQUARE_SIZE, Math.round(Math.min(bounds.width, bounds.height) * 0.4));
+  const squareSize = { width: side, height: side };
+  const square = centerWithinBounds(x * bounds.width, y * bounds.height, squareSize, bounds);
+  const centerX = square.left + side / 2;
+  const centerY = square.top + side / 2;
+
+  const sliderSize = { width: EXPOSURE_THUMB_SIZE, height: side + 44 };
+  const sliderDistance = (side + sliderSize.width) / 2 + MARGIN;
+  const fitsRight = centerX + sliderDistance + sliderSize.width / 2 + MARGIN <= bounds.width;
+  const sliderX = fitsRight ? centerX + sliderDistance : centerX - sliderDistance;
+
+  const labelDistance = (side + LABEL_SIZE.height) / 2 + MARGIN / 2;
+  const fitsAbove = square.top - LABEL_SIZE.height >= BUTTON_CLEARANCE;
+  const isLabelAbove = fitsAbove || centerY > bounds.height / 2;
+  const labelY = isLabelAbove ? centerY - labelDistance : centerY + labelDistance;
+
+  return {
+    square,
+    slider: centerWithinBounds(sliderX, centerY, sliderSize, bounds),
+    label: centerWithinBounds(centerX, labelY, LABEL_SIZE, bounds),
+  };
+}

@@ -1,0 +1,37 @@
+import type { CaptureFormat } from '@/capture/captureFormat';
+import { getAspectRatioName } from '@/capture/formatCatalog';
+import { getPixelCount } from '@/capture/geometry';
+import type { CaptureSetup } from '@/capture/resolveSettings';
+import { STABILIZATION_LABELS } from '@/text/labels';
+
+/** Sensors are not 16:9, so a 16:9 stream is a crop even when it is the camera's largest. */
+export function describeShape({ lens, sensorSize, sources }: CaptureFormat): string | null {
+  const aspectRatioName = getAspectRatioName(sensorSize);
+  const isLargestStream = sources.vertical.camera.formats.every(
+    (source) => getPixelCount(source) <= getPixelCount(sensorSize),
+  );
+  const isFullSensor = lens !== 'both' && isLargestStream && aspectRatioName !== '16:9';
+  return isFullSensor ? 'Full sensor' : aspectRatioName;
+}
+
+export function describeAbilities(format: CaptureFormat): string {
+  const { lens, fovDeg, sources, maxFps, stabilizationModes } = format;
+  const fovsDeg = lens === 'both' ? [fovDeg, sources.horizontal.format.fovDeg] : [fovDeg];
+  return [
+    `${fovsDeg.map((valueDeg) => `${Math.round(valueDeg)}°`).join(' and ')} view`,
+    `Up to ${maxFps} fps`,
+    stabilizationModes.length > 1 ? 'Stabilization' : 'No stabilization',
+  ].join(' · ');
+}
+
+/** Says how the current settings affect this format, and which of them it would turn off. */
+export function describeEffects({ format, settings, changedKeys }: CaptureSetup): string[] {
+  const { stabilization } = settings;
+  const cropPct = format.stabilizationModes.find(({ mode }) => mode === stabilization)?.cropPct;
+  const effects: string[] = [];
+  if (cropPct)
+    effects.push(`Sizes after the ≈${cropPct}% ${STABILIZATION_LABELS[stabilization]} crop`);
+  else if (changedKeys.includes('stabilization')) effects.push('Turns stabilization off');
+  if (changedKeys.includes('logEnabled')) effects.push('Turns log off');
+  return effects;
+}

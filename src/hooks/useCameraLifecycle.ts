@@ -1,0 +1,86 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { getRec709Lut } from '@/capture/color/lut';
+import { getInterfaceOrientation } from '@/capture/orientation';
+import type { InterfaceOrientation } from '@/services/Display';
+
+import { useBackHandler } from './useBackHandler';
+import { useIsPreviewRunning, useIsTakeActive } from './useCameraState';
+import { useServices } from './useServices';
+import { useStores } from './useStores';
+
+/** The system may refuse a display request, as in a split screen. Recording does not depend on it. */
+function ignoreRejection(): void {}
+
+function usePreviewWhileFocused(): void {
+  const { conditionStore, previewStore } = useStores();
+  useFocusEffect(
+    useCallback(() => {
+      void previewStore.openPreview();
+      const subscription = AppState.addEventListener('change', (appState) => {
+        if (appState !== 'active') return;
+        // The user may have left to free storage, or to close the app that held the camera.
+        void conditionStore.refreshFreeBytes();
+        void previewStore.openPreview();
+      });
+      return () => {
+        subscription.remove();
+        void previewStore.closePreview();
+      };
+    }, [conditionStore, previewStore]),
+  );
+}
+
+function useOrientationLockWhileFocused(): void {
+  const { display, motionSensor } = useServices();
+  const { setupStore } = useStores();
+  useFocusEffect(
+    useCallback(() => {
+      // The first lock waits for a sample: the stored orientation dates from the last focus.
+      let lockedOrientation: InterfaceOrientation | undefined;
+      const subscription = motionSensor.addGravityListener((gravity) => {
+        setupStore.applyGravity(gravity);
+        const orientation = getInterfaceOrientation(setupStore.getState().deviceOrientation);
+        if (orientation === lockedOrientation) return;
+        lockedOrientation = orientation;
+        display.lockOrientation(orientation).catch(ignoreRejection);
+      });
+      return () => {
+        subscription.remove();
+        display.unlockOrientation().catch(ignoreRejection);
+      };
+    }, [display, motionSensor, setupStore]),
+  );
+}
+
+function useKeepAwakeWhileFocused(): void {
+  const { display } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      display.activateKeepAwake('camera').catch(ignoreRejection);
+      return () => void display.deactivateKeepAwake('camera').catch(ignoreRejection);
+    }, [display]),
+  );
+}
+
+/** Fills the LUT cache once the preview runs, so that neither launch nor the first still waits. */
+function usePreloadedLut(): void {
+  const logProfile = useStore(useStores().setupStore, ({ plan }) => plan?.logProfile);
+  const isPreviewRunning = useIsPreviewRunning();
+  useEffect(() => {
+    if (logProfile && isPreviewRunning) getRec709Lut(logProfile);
+  }, [isPreviewRunning, logProfile]);
+}
+
+/** Holds the device resources that Camera needs, and releases them on blur and on unmount. */
+export function useCameraLifecycle(): void {
+  usePreviewWhileFocused();
+  useOrientationLockWhileFocused();
+  useKeepAwakeWhileFocused();
+  usePreloadedLut();
+  // Back would send the app to the background, which ends the take.
+  useBackHandler(useIsTakeActive(), () => {});
+}
