@@ -103,6 +103,7 @@ function writeMedia(
       : { ...image, media: { type: 'video', width, height, durationMs }, contentId: ids?.video };
 
   if (file.photoNumber) file.capturedAtMs = (file.photoNumber * take.durationMs) / 4;
+  else file.droppedFrameCount = 0;
   if (condition !== 'no-thumbnail') {
     file.thumbnailPath = getThumbnailPath(file);
     storage.writeFile(file.thumbnailPath, { ...image, sizeBytes: 0 });
