@@ -17,6 +17,8 @@ export const colors = {
   success: '#5AD18A',
   /** Behind labels that are drawn over a picture. */
   overlay: 'rgba(0, 0, 0, 0.66)',
+  /** Inside an outlined indicator that is drawn over a picture. */
+  overlaySubtle: 'rgba(0, 0, 0, 0.25)',
   /** Dims the screen behind a sheet. */
   scrim: 'rgba(0, 0, 0, 0.6)',
 } as const;

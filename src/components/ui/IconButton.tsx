@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
-import { colors, radii } from '@/theme';
+import { type ColorName, colors, radii } from '@/theme';
 
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
@@ -11,6 +11,7 @@ interface IconButtonProps extends Omit<PressableProps, 'children'> {
   /** The accessible name. */
   label: string;
   variant?: 'circle' | 'tile' | 'plain';
+  color?: ColorName;
   /** Draws the accent state. A toggle also passes `role="switch"` and `aria-checked`. */
   isActive?: boolean;
 }
@@ -19,6 +20,7 @@ export function IconButton({
   icon,
   label,
   variant = 'circle',
+  color = 'textPrimary',
   isActive = false,
   style,
   ...props
@@ -29,7 +31,7 @@ export function IconButton({
       style={[styles.button, styles[variant], isActive && styles.active, style]}
       {...props}
     >
-      <Icon icon={icon} color={isActive ? 'accent' : 'textPrimary'} />
+      <Icon icon={icon} color={isActive ? 'accent' : color} />
     </Pressable>
   );
 }

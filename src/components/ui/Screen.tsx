@@ -4,11 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/theme';
 
+interface ScreenProps extends PropsWithChildren {
+  /** For full-screen video. */
+  ignoresInsets?: boolean;
+}
+
 /** Applies the top and side safe-area insets. Content that scrolls applies the bottom inset. */
-export function Screen({ children }: PropsWithChildren) {
+export function Screen({ ignoresInsets = false, children }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
   const padding = { paddingTop: Math.max(top, spacing.sm), paddingLeft: left, paddingRight: right };
-  return <View style={[styles.screen, padding]}>{children}</View>;
+  return <View style={[styles.screen, !ignoresInsets && padding]}>{children}</View>;
 }
 
 /** A scrolling column of cards, centered on a wide screen and clear of the home indicator. */

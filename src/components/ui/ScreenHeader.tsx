@@ -13,6 +13,8 @@ interface ScreenHeaderProps {
   subtitle?: string;
   /** Replaces the default, which is `navigateBack`. */
   onBack?: () => void;
+  /** Follows the Back button. */
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -22,11 +24,12 @@ export function navigateBack() {
   else router.replace('/');
 }
 
-export function ScreenHeader({ title, subtitle, onBack, trailing }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: ScreenHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? navigateBack} />
+        {leading}
       </View>
       <View style={styles.titles}>
         <Text role="heading" variant="heading" align="center" numberOfLines={1}>
@@ -51,7 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },
-  side: { flex: 1, flexDirection: 'row', minWidth: sizes.touchTarget },
+  side: { flex: 1, flexDirection: 'row', gap: spacing.xs, minWidth: sizes.touchTarget },
   trailing: { justifyContent: 'flex-end' },
   titles: { flexShrink: 1 },
 });

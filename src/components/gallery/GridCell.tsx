@@ -1,0 +1,149 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useHaptics } from '@/hooks/useHaptics';
+import { findCoverFile, type GalleryCell, getCellId } from '@/takes/galleryCells';
+import { describeCell, describeCellLength, listCellTags } from '@/text/cellDescriptions';
+import { formatCompactDate, formatDay } from '@/text/dates';
+import { colors, radii, spacing } from '@/theme';
+import { OUTPUT_KINDS } from '@modules/capture-engine/contract';
+
+import { CELL_PADDING } from './gridLayout';
+import { Thumbnail } from './Thumbnail';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { OutputGlyph } from '../ui/OutputGlyph';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+
+const TAG_VARIANTS = {
+  Failed: 'overlayDanger',
+  Partial: 'overlayAccent',
+  LOG: 'overlayAccent',
+  'Rec.709': 'overlay',
+} as const;
+
+interface GridCellProps extends GalleryCell {
+  tileHeight: number;
+  now: Date;
+  /** Undefined outside multi-select. */
+  isSelected: boolean | undefined;
+  onToggle: (cellId: string) => void;
+}
+
+export const GridCell = memo(function GridCell({
+  record,
+  file,
+  tileHeight,
+  now,
+  isSelected,
+  onToggle,
+}: GridCellProps) {
+  const haptics = useHaptics();
+  const cell = { record, file };
+  const { id: takeId, createdAt } = record.take;
+  const isSelecting = isSelected !== undefined;
+  const covers = file ? [file] : OUTPUT_KINDS.flatMap((kind) => findCoverFile(record, kind) ?? []);
+  const length = describeCellLength(cell);
+
+  function toggleCell() {
+    haptics.playFeedback('selection');
+    onToggle(getCellId(cell));
+  }
+
+  function openCell() {
+    const params = file ? { takeId, fileId: file.id } : { takeId };
+    router.navigate({ pathname: '/takes/[takeId]', params });
+  }
+
+  return (
+    <Pressable
+      role={isSelecting ? 'checkbox' : 'link'}
+      aria-label={describeCell(cell, now)}
+      aria-checked={isSelected}
+      onPress={isSelecting ? toggleCell : openCell}
+      onLongPress={toggleCell}
+      style={styles.cell}
+    >
+      <View style={[styles.tile, { height: tileHeight }]}>
+        <Thumbnail file={covers.at(-1)} />
+        {covers.length > 1 && (
+          <View style={styles.inset}>
+            <Thumbnail file={covers[0]} iconSize={16} />
+          </View>
+        )}
+        <View style={styles.tags}>
+          {listCellTags(cell).map((tag) => (
+            <Badge key={tag} label={tag} variant={TAG_VARIANTS[tag]} />
+          ))}
+        </View>
+        {length !== null && (
+          <Badge label={length} outputKind={file?.outputKind} style={styles.length} />
+        )}
+        {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOutline]} />}
+        {isSelecting && (
+          <View style={[styles.checkbox, isSelected && styles.checked]}>
+            {isSelected && <Icon icon={Check} color="textInverse" size={16} />}
+          </View>
+        )}
+      </View>
+      <View style={styles.caption}>
+        <Text variant="footnote" numberOfLines={1} adjustsFontSizeToFit style={styles.date}>
+          {file ? formatDay(createdAt, now) : formatCompactDate(createdAt, now)}
+        </Text>
+        {!file &&
+          covers.map(({ outputKind }) => (
+            <OutputGlyph key={outputKind} outputKind={outputKind} color="textSecondary" />
+          ))}
+      </View>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.lg, gap: 6 },
+  tile: { borderRadius: radii.card, overflow: 'hidden' },
+  inset: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    height: '54%',
+    aspectRatio: 9 / 16,
+    borderWidth: 1.5,
+    borderColor: colors.textPrimary,
+    borderRadius: spacing.sm,
+    overflow: 'hidden',
+  },
+  tags: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+  },
+  length: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
+  selectedOutline: { borderWidth: 2, borderColor: colors.accent, borderRadius: radii.card },
+  checkbox: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    width: spacing.xl,
+    height: spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.textPrimary,
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlaySubtle,
+  },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  date: { flex: 1 },
+});

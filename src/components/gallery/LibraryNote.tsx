@@ -1,0 +1,43 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/hooks/useStores';
+import { formatCount } from '@/text/formatters';
+import { spacing } from '@/theme';
+
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** Says so when the grid does not show every stored take. */
+export function LibraryNote({ isPartlyLoaded }: { isPartlyLoaded: boolean }) {
+  const { libraryStore } = useStores();
+  const unreadableCount = useStore(libraryStore, (state) => state.unreadableCount);
+  if (!isPartlyLoaded && unreadableCount === 0) return null;
+
+  return (
+    <View style={styles.note}>
+      <Icon icon={Info} color="textSecondary" size={16} />
+      <Text variant="footnote" color="textSecondary" style={styles.text}>
+        {isPartlyLoaded
+          ? 'Some takes couldn’t be loaded.'
+          : `${formatCount(unreadableCount, 'take')} can’t be shown. The files are untouched.`}
+      </Text>
+      {isPartlyLoaded && (
+        <Button label="Try again" size="small" onPress={() => libraryStore.loadTakes()} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  text: { flex: 1 },
+});

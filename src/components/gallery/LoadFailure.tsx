@@ -1,0 +1,19 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { useStores } from '@/hooks/useStores';
+
+import { EmptyState } from '../ui/EmptyState';
+
+export function LoadFailure() {
+  const { libraryStore } = useStores();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      iconColor="danger"
+      title="Couldn’t load your takes"
+      message="Your files haven’t been touched."
+      action={{ label: 'Try again', icon: RotateCw, onPress: () => libraryStore.loadTakes() }}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { clampValue } from '@/capture/clamp';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useStores } from '@/hooks/useStores';
+import type { CopiesByFileId } from '@/takes/fileCopies';
+import type { MediaFile, TakeRecord } from '@/takes/schema';
+import { createCellDeletionPrompt, type DeletionPrompt } from '@/text/deletionPrompts';
+import { formatBytes, formatSize } from '@/text/formatters';
+import { describeCopies } from '@/text/mediaDescriptions';
+import { describeStillPosition, summarizeStill } from '@/text/takeMetadata';
+import { sizes, spacing, timings } from '@/theme';
+import type { PixelSize } from '@modules/capture-engine/contract';
+
+import { StillPager } from './StillPager';
+import { DeletionSheet } from '../deletion/DeletionSheet';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Text } from '../ui/Text';
+
+const ENTRANCE = FadeIn.duration(timings.fast.duration);
+
+interface StillViewerProps {
+  record: TakeRecord;
+  stills: MediaFile[];
+  copiesByFileId: CopiesByFileId;
+  initialIndex: number;
+  onClose: () => void;
+}
+
+/** Covers Take Detail. It is not a native modal, which would cover sheets and banners too. */
+export function StillViewer({
+  record,
+  stills,
+  copiesByFileId,
+  initialIndex,
+  onClose,
+}: StillViewerProps) {
+  const { mediaActionStore } = useStores();
+  const { bottom } = useSafeAreaInsets();
+  const isBusy = useStore(mediaActionStore, (state) => state.runningAction !== null);
+  const [pageSize, setPageSize] = useState<PixelSize>();
+  const [pageIndex, setPageIndex] = useState(initialIndex);
+  const [deletionPrompt, setDeletionPrompt] = useState<DeletionPrompt | null>(null);
+  useBackHandler(true, onClose);
+
+  const index = clampValue(pageIndex, 0, stills.length - 1);
+  const still = stills[index];
+  if (!still) return null;
+
+  return (
+    <Animated.View
+      entering={ENTRANCE}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Screen>
+        <ScreenHeader
+          title={describeStillPosition(stills, index)}
+          subtitle={summarizeStill(still)}
+          onBack={onClose}
+        />
+        <View onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)} style={styles.pages}>
+          {pageSize && (
+            <StillPager
+              key={`${pageSize.width}/${stills.length}`}
+              stills={stills}
+              copiesByFileId={copiesByFileId}
+              pageSize={pageSize}
+              initialIndex={index}
+              onIndexChange={setPageIndex}
+            />
+          )}
+        </View>
+        <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+          <IconButton
+            icon={Share}
+            label="Share photo"
+            onPress={() => mediaActionStore.shareFile(still)}
+          />
+          <View accessible style={styles.fileInfo}>
+            <Text variant="mono" align="center">
+              {formatSize(still)} · {formatBytes(still.sizeBytes)}
+            </Text>
+            <Text variant="footnote" color="textSecondary" align="center">
+              {describeCopies(copiesByFileId[still.id])}
+            </Text>
+          </View>
+          <IconButton
+            icon={Trash}
+            label="Delete photo"
+            color="danger"
+            disabled={isBusy}
+            onPress={() => setDeletionPrompt(createCellDeletionPrompt([{ record, file: still }]))}
+          />
+        </View>
+      </Screen>
+      <DeletionSheet prompt={deletionPrompt} onClose={() => setDeletionPrompt(null)} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pages: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    padding: spacing.md,
+  },
+  fileInfo: { flex: 1 },
+});

@@ -1,0 +1,133 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useFileCopies } from '@/hooks/useFileCopies';
+import { useForegroundDate } from '@/hooks/useForegroundDate';
+import { usePlaybackStore } from '@/hooks/usePlayback';
+import { useStores } from '@/hooks/useStores';
+import { countPhotos, listStills } from '@/takes/fileLists';
+import type { MediaFile, TakeRecord } from '@/takes/schema';
+import { getInitialVideoChoice, resolveVideoChoice } from '@/takes/videoChoice';
+import { formatDayAndTime } from '@/text/dates';
+import { createTakeDeletionPrompt, type DeletionPrompt } from '@/text/deletionPrompts';
+import { summarizeTake } from '@/text/takeMetadata';
+import { spacing } from '@/theme';
+
+import { FileList } from './FileList';
+import { MetadataCard } from './MetadataCard';
+import { StillStrip } from './StillStrip';
+import { StillViewer } from './StillViewer';
+import { TakeActions } from './TakeActions';
+import { TakeLayout } from './TakeLayout';
+import { TakePlayer } from './TakePlayer';
+import { VideoSwitches } from './VideoSwitches';
+import { DeletionSheet } from '../deletion/DeletionSheet';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { SectionLabel } from '../ui/SectionLabel';
+
+interface TakeDetailProps {
+  record: TakeRecord;
+  /** The video or still to show first. */
+  initialFileId: string | undefined;
+}
+
+export function TakeDetail({ record, initialFileId }: TakeDetailProps) {
+  const { mediaActionStore } = useStores();
+  const now = useForegroundDate();
+  const playbackStore = usePlaybackStore();
+  const copiesByFileId = useFileCopies(record);
+  const stills = listStills(record);
+  const [requestedChoice, setRequestedChoice] = useState(() =>
+    getInitialVideoChoice(record.files.find(({ id }) => id === initialFileId)),
+  );
+  const [openedStillIndex, setOpenedStillIndex] = useState(() => {
+    const index = stills.findIndex(({ id }) => id === initialFileId);
+    return index >= 0 ? index : null;
+  });
+  const [isFullScreenRequested, setIsFullScreenRequested] = useState(false);
+  const [deletionPrompt, setDeletionPrompt] = useState<DeletionPrompt | null>(null);
+
+  const choice = resolveVideoChoice(record, requestedChoice);
+  const playableVideos = choice.videos.filter(
+    ({ id }) => (copiesByFileId[id]?.location.state ?? 'available') === 'available',
+  );
+  const isFullScreen = isFullScreenRequested && playableVideos.length > 0;
+  const isViewerOpen = openedStillIndex !== null && stills.length > 0;
+  useBackHandler(isFullScreen, () => setIsFullScreenRequested(false));
+
+  function openStill(index: number) {
+    playbackStore.pausePlayback();
+    setOpenedStillIndex(index);
+  }
+
+  function shareVideo(video: MediaFile) {
+    playbackStore.pausePlayback();
+    void mediaActionStore.shareFile(video);
+  }
+
+  function requestDeletion() {
+    playbackStore.pausePlayback();
+    setDeletionPrompt(createTakeDeletionPrompt(record, choice.videos));
+  }
+
+  return (
+    <>
+      <View aria-hidden={isViewerOpen} collapsable={false} style={styles.screen}>
+        <TakeLayout
+          isFullScreen={isFullScreen}
+          header={
+            <ScreenHeader
+              title={formatDayAndTime(record.take.createdAt, now)}
+              subtitle={summarizeTake(record)}
+            />
+          }
+          player={
+            <TakePlayer
+              videos={choice.videos}
+              playableVideos={playableVideos}
+              copiesByFileId={copiesByFileId}
+              playbackStore={playbackStore}
+              isFullScreen={isFullScreen}
+              onToggleFullScreen={() => setIsFullScreenRequested(!isFullScreen)}
+            />
+          }
+        >
+          <VideoSwitches choice={choice} onChange={setRequestedChoice} />
+          <TakeActions
+            record={record}
+            copiesByFileId={copiesByFileId}
+            shareableVideos={playableVideos}
+            onShare={shareVideo}
+            onDelete={requestDeletion}
+          />
+          <MetadataCard record={record} videos={choice.videos} />
+          {stills.length > 0 && (
+            <View style={styles.section}>
+              <SectionLabel>{`Photos · ${countPhotos(stills)}`}</SectionLabel>
+              <StillStrip stills={stills} onOpen={openStill} />
+            </View>
+          )}
+          {record.files.length > 0 && (
+            <View style={styles.section}>
+              <SectionLabel>Files</SectionLabel>
+              <FileList record={record} copiesByFileId={copiesByFileId} />
+            </View>
+          )}
+        </TakeLayout>
+      </View>
+      {isViewerOpen && (
+        <StillViewer
+          record={record}
+          stills={stills}
+          copiesByFileId={copiesByFileId}
+          initialIndex={openedStillIndex}
+          onClose={() => setOpenedStillIndex(null)}
+        />
+      )}
+      <DeletionSheet prompt={deletionPrompt} onClose={() => setDeletionPrompt(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, section: { marginTop: spacing.xs } });

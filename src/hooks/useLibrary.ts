@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useStores } from './useStores';
+
+/** A link can open a screen before Camera has started the load. */
+function useLoadStatus() {
+  const { libraryStore } = useStores();
+  useEffect(() => {
+    void libraryStore.loadTakes();
+  }, [libraryStore]);
+  return useStore(libraryStore, (state) => state.loadStatus);
+}
+
+/** An export or deletion changes one record at a time. The list follows once, when it ends. */
+export function useTakeRecords() {
+  const { libraryStore, mediaActionStore } = useStores();
+  const loadStatus = useLoadStatus();
+  const isBusy = useStore(mediaActionStore, (state) => state.runningAction !== null);
+  const latestRecords = useStore(libraryStore, (state) => (isBusy ? null : state.records));
+  const [records, setRecords] = useState(() => libraryStore.getState().records);
+  if (latestRecords && latestRecords !== records) setRecords(latestRecords);
+  return { records, loadStatus, isBusy };
+}
+
+/** Also reconciles the take with its directory, once its record has loaded. */
+export function useTakeRecord(takeId: string) {
+  const { libraryStore } = useStores();
+  const loadStatus = useLoadStatus();
+  const record = useStore(libraryStore, ({ records }) =>
+    records.find(({ take }) => take.id === takeId),
+  );
+  const [foundTakeId, setFoundTakeId] = useState<string | null>(null);
+  if (record && foundTakeId !== takeId) setFoundTakeId(takeId);
+
+  useEffect(() => {
+    if (foundTakeId !== null) void libraryStore.refreshTake(foundTakeId);
+  }, [foundTakeId, libraryStore]);
+
+  return { record, loadStatus, wasDeleted: !record && foundTakeId === takeId };
+}

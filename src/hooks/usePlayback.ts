@@ -1,0 +1,50 @@
+import { useFocusEffect } from 'expo-router';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useCallback, useLayoutEffect, useState } from 'react';
+
+import { createPlaybackStore, type PlaybackStore } from '@/stores/playbackStore';
+
+/** Creates the screen's timeline, which pauses when the screen loses focus. */
+export function usePlaybackStore(): PlaybackStore {
+  const [playbackStore] = useState(createPlaybackStore);
+  useFocusEffect(useCallback(() => playbackStore.pausePlayback, [playbackStore]));
+  return playbackStore;
+}
+
+function configurePlayer(player: VideoPlayer): void {
+  // AirPlay would send the video over the network.
+  player.allowsExternalPlayback = false;
+  player.audioMixingMode = 'auto';
+}
+
+/**
+ * Creates a player that follows `playbackStore`. The constructor loads asynchronously, which a
+ * `ph://` URI requires.
+ */
+export function useAttachedPlayer(playbackStore: PlaybackStore, uri: string) {
+  const player = useVideoPlayer(uri, configurePlayer);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  // A layout effect is cleaned up before `useVideoPlayer` releases the native player.
+  useLayoutEffect(() => {
+    let detachPlayer: (() => void) | undefined;
+    function applyStatus({ status }: { status: VideoPlayerStatus }) {
+      setHasFailed(status === 'error');
+      // The status passes through `loading` at each seek, which must not detach the player.
+      if (status === 'readyToPlay' && !detachPlayer) {
+        detachPlayer = playbackStore.attachPlayer(player);
+      } else if (status === 'error') {
+        detachPlayer?.();
+        detachPlayer = undefined;
+      }
+    }
+    const subscription = player.addListener('statusChange', applyStatus);
+    applyStatus(player);
+    return () => {
+      subscription.remove();
+      detachPlayer?.();
+    };
+  }, [playbackStore, player]);
+
+  return { player, hasFailed };
+}

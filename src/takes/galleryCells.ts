@@ -1,0 +1,46 @@
+import type { OutputKind } from '@modules/capture-engine/contract';
+
+import { listStills, listVideos } from './fileLists';
+import type { MediaFile, TakeRecord } from './schema';
+import type { MediaSelection } from './selection';
+
+export const GALLERY_FILTERS = ['all', 'vertical', 'horizontal', 'photos'] as const;
+export type GalleryFilter = (typeof GALLERY_FILTERS)[number];
+
+/** One file of a take or, when `file` is null, the whole take. */
+export interface GalleryCell {
+  record: TakeRecord;
+  file: MediaFile | null;
+}
+
+/** Keeps the order of `records`. */
+export function listGalleryCells(
+  records: readonly TakeRecord[],
+  filter: GalleryFilter,
+): GalleryCell[] {
+  if (filter === 'all') return records.map((record) => ({ record, file: null }));
+  return records.flatMap((record) => {
+    const files = filter === 'photos' ? listStills(record) : listVideos(record, filter);
+    return files.map((file) => ({ record, file }));
+  });
+}
+
+export function getCellId({ record, file }: GalleryCell): string {
+  return (file ?? record.take).id;
+}
+
+export function listCellFiles({ record, file }: GalleryCell): MediaFile[] {
+  return file ? [file] : record.files;
+}
+
+export function getCellSelection({ record, file }: GalleryCell): MediaSelection {
+  const takeId = record.take.id;
+  return file ? { takeId, fileIds: [file.id] } : { takeId };
+}
+
+/** The file that pictures one output of a take. Stills stand in only once no video remains. */
+export function findCoverFile(record: TakeRecord, outputKind: OutputKind): MediaFile | undefined {
+  return record.files.some((file) => file.kind !== 'photo')
+    ? listVideos(record, outputKind).at(-1)
+    : listStills(record).find((still) => still.outputKind === outputKind);
+}

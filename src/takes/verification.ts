@@ -1,0 +1,29 @@
+import type { TakeRecord } from './schema';
+import { findOriginalVideo, isOriginalVideo } from './takeRecord';
+
+export interface TakeVerification {
+  /** Null unless the take has both original videos and a known frame rate. */
+  sync: { isInSync: boolean; differenceMs: number } | null;
+  /** The higher of the original videos' counts. Null unless the engine counted each of them. */
+  droppedFrameCount: number | null;
+}
+
+function measureSync(record: TakeRecord): TakeVerification['sync'] {
+  const { fps } = record.take;
+  const verticalMs = findOriginalVideo(record, 'vertical')?.durationMs;
+  const horizontalMs = findOriginalVideo(record, 'horizontal')?.durationMs;
+  if (!fps || !verticalMs || !horizontalMs) return null;
+  const differenceMs = Math.abs(verticalMs - horizontalMs);
+  // Durations are stored in whole milliseconds, so the frame duration rounds up.
+  return { isInSync: differenceMs <= Math.ceil(1000 / fps), differenceMs };
+}
+
+function countDroppedFrames({ files }: TakeRecord): number | null {
+  const counts = files.filter(isOriginalVideo).map((video) => video.droppedFrameCount);
+  return counts.length > 0 && counts.every((count) => count !== null) ? Math.max(...counts) : null;
+}
+
+/** Reads only what was measured on the files, never the take's status. */
+export function verifyTake(record: TakeRecord): TakeVerification {
+  return { sync: measureSync(record), droppedFrameCount: countDroppedFrames(record) };
+}
