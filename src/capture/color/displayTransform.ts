@@ -51,7 +51,7 @@ export function createDisplayTransform(logProfile: LogProfile): DisplayTransform
     const saturation = compressAboveKnee(
       1 - value / highestValue,
       SATURATION_KNEE,
-      gamut.maxSaturation,
+      gamut.saturationLimit,
     );
     const inGamutValue = highestValue * (1 - saturation);
     return encodeRec709(compressAboveKnee(inGamutValue, HIGHLIGHT_KNEE, peakValue));

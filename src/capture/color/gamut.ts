@@ -3,8 +3,8 @@ export type Rgb = readonly [red: number, green: number, blue: number];
 export interface Gamut {
   /** One row per output channel. It applies to linear values. */
   toRec709Matrix: readonly [Rgb, Rgb, Rgb];
-  /** The highest `1 − lowest channel / highest channel` after the matrix. Rec.709 ends at 1. */
-  maxSaturation: number;
+  /** The saturation (`1 − channel / highest channel`) that is compressed to Rec.709's limit of 1. */
+  saturationLimit: number;
 }
 
 export const BT2020_GAMUT: Gamut = {
@@ -13,7 +13,9 @@ export const BT2020_GAMUT: Gamut = {
     [-0.1245505, 1.1328999, -0.0083494],
     [-0.0181508, -0.1005789, 1.1187297],
   ],
-  maxSaturation: 1.6,
+  // Cyan reaches 1.59. The margin keeps a channel off the steep slope near zero, which a table
+  // interpolates poorly.
+  saturationLimit: 1.8,
 };
 
 export const REC709_GAMUT: Gamut = {
@@ -22,7 +24,7 @@ export const REC709_GAMUT: Gamut = {
     [0, 1, 0],
     [0, 0, 1],
   ],
-  maxSaturation: 1,
+  saturationLimit: 1,
 };
 
 function computeDotProduct(row: Rgb, color: Rgb): number {

@@ -7,9 +7,8 @@ export function createKeyValueStore(): KeyValueStore {
     getAllKeys: () => AsyncStorage.getAllKeys(),
     getItem: (key) => AsyncStorage.getItem(key),
     async getItems(keys) {
-      // Android returns the pairs in database order.
-      const valuesByKey = new Map(await AsyncStorage.multiGet(keys));
-      return keys.map((key) => valuesByKey.get(key) ?? null);
+      const pairs = await AsyncStorage.multiGet(keys);
+      return pairs.map(([, value]) => value ?? null);
     },
     setItem: (key, value) => AsyncStorage.setItem(key, value),
     removeItem: (key) => AsyncStorage.removeItem(key),
