@@ -1,7 +1,13 @@
+import { readKotlinSource, readKotlinSurface } from './readKotlinSurface';
 import { readSwiftSource, readSwiftSurface } from './readSwiftSurface';
 import { readTypeScriptSurface } from './readTypeScriptSurface';
 
 const contract = readTypeScriptSurface();
+
+// On Android, Expo's permission service builds the permission response.
+const androidRecords = Object.fromEntries(
+  Object.entries(contract.records).filter(([name]) => name !== 'CapturePermissionResponse'),
+);
 
 const ENGINES = [
   {
@@ -9,6 +15,12 @@ const ENGINES = [
     source: readSwiftSource(),
     readSurface: readSwiftSurface,
     expected: contract,
+  },
+  {
+    language: 'Kotlin',
+    source: readKotlinSource(),
+    readSurface: readKotlinSurface,
+    expected: { ...contract, records: androidRecords },
   },
 ];
 
