@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { clampValue } from '@/capture/clamp';
 import { convertVideo } from '@/takes/convertVideo';
+import { reconcileTake } from '@/takes/reconcileTake';
 import type { TakeContext } from '@/takes/TakeContext';
 import { listConvertibleVideos } from '@/takes/takeRecord';
 
@@ -32,6 +33,7 @@ export function createConversionStore(
   const store = createStore<ConversionState>(() => ({ progressByTakeId: {} }));
   const jobMutex = new Mutex();
   const jobsByTakeId = new Map<string, ConversionJob>();
+  let codecRelease = Promise.resolve();
 
   function setProgress(job: ConversionJob, progress: number | undefined): void {
     if (jobsByTakeId.get(job.takeId) !== job) return;
@@ -46,18 +48,19 @@ export function createConversionStore(
   }
 
   async function convertVideos(job: ConversionJob): Promise<void> {
+    const isStopped = () => job.state !== 'running';
+    const reportError = (error: unknown) => {
+      if (!isStopped()) noticeStore.showError('Couldn’t convert to Rec.709', error);
+    };
+    // An earlier attempt may have moved its file into place without recording it.
+    await reconcileTake(context, job.takeId).catch(reportError);
     const record = repository.findRecord(job.takeId);
     if (!record) return;
-    const isStopped = () => job.state !== 'running';
     const videos = listConvertibleVideos(record);
     for (const [index, video] of videos.entries()) {
       const onProgress = (fraction: number) =>
         setProgress(job, (index + clampValue(fraction, 0, 1)) / videos.length);
-      try {
-        await convertVideo(context, record.take, video, { isStopped, onProgress });
-      } catch (error) {
-        if (!isStopped()) noticeStore.showError('Couldn’t convert to Rec.709', error);
-      }
+      await convertVideo(context, record.take, video, { isStopped, onProgress }).catch(reportError);
     }
   }
 
@@ -77,9 +80,10 @@ export function createConversionStore(
     const wasRunning = job.state === 'running';
     job.state = state;
     if (!wasRunning) return;
-    await mediaProcessor
+    codecRelease = mediaProcessor
       .cancelConversion()
       .catch((error) => noticeStore.showError('Couldn’t stop converting', error));
+    await codecRelease;
   }
 
   /** Converts each log video of the take that has no Rec.709 copy. Failures show a notice. */
@@ -103,10 +107,10 @@ export function createConversionStore(
     await stopJob(job, 'cancelled');
   }
 
-  /** Frees the codecs for a take that is starting. */
+  /** Resolves once the codecs are free for a take, also those of a job that was just cancelled. */
   async function preemptConversion(): Promise<void> {
     const runningJob = [...jobsByTakeId.values()].find(({ state }) => state === 'running');
-    if (runningJob) await stopJob(runningJob, 'preempted');
+    await (runningJob ? stopJob(runningJob, 'preempted') : codecRelease);
   }
 
   return { ...createStoreView(store), convertTake, cancelConversion, preemptConversion };

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { reconcileTake, recoverLibrary } from '@/takes/recovery';
+import { reconcileTake } from '@/takes/reconcileTake';
+import { recoverLibrary } from '@/takes/recovery';
 import type { TakeRecord } from '@/takes/schema';
 import type { TakeContext } from '@/takes/TakeContext';
 import { createRecoveryNotice } from '@/text/notices/libraryNotices';

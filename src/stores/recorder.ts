@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { getOrientation } from '@/capture/orientation';
 import { capturePhoto } from '@/takes/capturePhoto';
 import { finalizeTake } from '@/takes/finalizeTake';
-import { reconcileTake } from '@/takes/recovery';
+import { reconcileTake } from '@/takes/reconcileTake';
 import { startTake } from '@/takes/startTake';
 import type { TakeContext } from '@/takes/TakeContext';
 import { createFinishedTakeNotice, RECORDING_NOTICES } from '@/text/notices/recordingNotices';
@@ -43,6 +43,7 @@ export function createRecorder(dependencies: RecorderDependencies) {
   const { context, controlStore, noticeStore, recordingStore, setupStore } = dependencies;
   const { captureEngine, repository } = context;
   let finishTimeout: ReturnType<typeof setTimeout> | undefined;
+  let isPauseChanging = false;
   let isShutterThrottled = false;
   let pendingPhotos: Promise<unknown> = Promise.resolve();
 
@@ -64,6 +65,7 @@ export function createRecorder(dependencies: RecorderDependencies) {
     if (selectIsTakeActive(recordingStore.getState()) || !setup || !plan) return;
     const takeId = context.generateUuid();
     recordingStore.setState({ phase: 'starting', takeId });
+    pendingPhotos = Promise.resolve();
     try {
       await Promise.all([
         dependencies.conversionStore.preemptConversion(),
@@ -97,7 +99,8 @@ export function createRecorder(dependencies: RecorderDependencies) {
 
   async function togglePause(): Promise<void> {
     const { takeId, phase } = recordingStore.getState();
-    if (!selectIsCapturing(recordingStore.getState())) return;
+    if (isPauseChanging || !selectIsCapturing(recordingStore.getState())) return;
+    isPauseChanging = true;
     const nextPhase = phase === 'paused' ? 'recording' : 'paused';
     recordingStore.setState({ phase: nextPhase });
     try {
@@ -108,6 +111,7 @@ export function createRecorder(dependencies: RecorderDependencies) {
       changePhase(takeId, nextPhase, phase);
       noticeStore.showError(nextPhase === 'paused' ? 'Couldn’t pause' : 'Couldn’t resume', error);
     }
+    isPauseChanging = false;
   }
 
   async function takePhoto(): Promise<void> {

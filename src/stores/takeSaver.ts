@@ -1,8 +1,8 @@
 import type { Settings } from '@/capture/settings';
+import { reconcileTake } from '@/takes/reconcileTake';
 import { applySaveTarget } from '@/takes/saveToLibrary';
 import type { TakeContext } from '@/takes/TakeContext';
 import { listConvertibleVideos, patchTake } from '@/takes/takeRecord';
-import { createMissingThumbnails } from '@/takes/thumbnails';
 import { createAutomaticSaveNotice, SAVE_INCOMPLETE_NOTICE } from '@/text/notices/libraryNotices';
 
 import type { ConditionStore } from './conditionStore';
@@ -40,7 +40,8 @@ export function createTakeSaver({
   async function saveTake(takeId: string): Promise<void> {
     const { autoConvertRec709, saveTarget } = settingsStore.getState();
     try {
-      await createMissingThumbnails(context, takeId);
+      // Also lists any still whose record could not be written during the take.
+      await reconcileTake(context, takeId);
       const record = repository.findRecord(takeId);
       if (autoConvertRec709 && record && listConvertibleVideos(record).length > 0) {
         await conversionStore.convertTake(takeId);

@@ -24,8 +24,11 @@ function compareNewestFirst({ take: left }: TakeRecord, { take: right }: TakeRec
 /** Stores one record per key. Memory changes only after the storage write has succeeded. */
 export class TakeRepository {
   readonly store = createStore<TakesState>(() => ({ records: [], unreadableTakeIds: [] }));
-  /** Every take that has been read or created, so that loading never overwrites a newer state. */
-  private readonly knownTakeIds = new Set<string>();
+  /**
+   * Every take that has been read or created, so that loading never overwrites a newer state. The
+   * value is undefined for a take that is unreadable, deleted or not yet written.
+   */
+  private readonly recordsByTakeId = new Map<string, TakeRecord | undefined>();
   private readonly writeMutex = new Mutex();
 
   constructor(private readonly keyValueStore: KeyValueStore) {}
@@ -35,12 +38,12 @@ export class TakeRepository {
   }
 
   findRecord(takeId: string): TakeRecord | undefined {
-    return this.listRecords().find(({ take }) => take.id === takeId);
+    return this.recordsByTakeId.get(takeId);
   }
 
   /** Covers unreadable and just-deleted takes too. Complete once `loadRecords` has resolved. */
   isKnownTake(takeId: string): boolean {
-    return this.knownTakeIds.has(takeId);
+    return this.recordsByTakeId.has(takeId);
   }
 
   /** Loads the newest records first, and awaits `onBatchLoaded` between batches. */
@@ -52,9 +55,10 @@ export class TakeRepository {
   }
 
   addRecord(record: TakeRecord): Promise<void> {
-    this.knownTakeIds.add(record.take.id);
+    this.recordsByTakeId.set(record.take.id, undefined);
     return this.writeMutex.runExclusive(async () => {
       await this.writeRecord(record);
+      this.recordsByTakeId.set(record.take.id, record);
       this.store.setState({ records: [record, ...this.listRecords()].sort(compareNewestFirst) });
     });
   }
@@ -66,6 +70,7 @@ export class TakeRepository {
       if (!current) throw new Error(`No record exists for takeId ${takeId}`);
       const updated = update(current);
       await this.writeRecord(updated);
+      this.recordsByTakeId.set(takeId, updated);
       this.store.setState({
         records: this.listRecords().map((record) => (record === current ? updated : record)),
       });
@@ -76,6 +81,7 @@ export class TakeRepository {
   removeRecord({ take }: TakeRecord): Promise<void> {
     return this.writeMutex.runExclusive(async () => {
       await this.keyValueStore.removeItem(getTakeKey(take));
+      this.recordsByTakeId.set(take.id, undefined);
       this.store.setState({
         records: this.listRecords().filter((record) => record.take.id !== take.id),
       });
@@ -96,10 +102,11 @@ export class TakeRepository {
     const unreadableTakeIds: string[] = [];
     keys.forEach((key, index) => {
       const takeId = getTakeIdFromKey(key);
-      if (this.knownTakeIds.has(takeId)) return;
-      this.knownTakeIds.add(takeId);
-      const record = parseStoredJson(values[index] ?? '', takeRecordSchema);
-      if (record && getTakeKey(record.take) === key) records.push(record);
+      if (this.isKnownTake(takeId)) return;
+      const parsed = parseStoredJson(values[index] ?? '', takeRecordSchema);
+      const record = parsed && getTakeKey(parsed.take) === key ? parsed : undefined;
+      this.recordsByTakeId.set(takeId, record);
+      if (record) records.push(record);
       else unreadableTakeIds.push(takeId);
     });
     this.store.setState((state) => ({

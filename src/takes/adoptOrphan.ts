@@ -100,6 +100,8 @@ async function importAsTake(context: TakeContext, probe: MediaProbe): Promise<Ad
     status: 'partial',
     stopReason: 'imported',
     isSavePending: false,
+    // From now on the search for orphans skips this directory, which may hold more files.
+    isScanPending: id === originalId,
     durationMs: probe.durationMs ?? 0,
     mode: null,
     lens: null,
@@ -118,13 +120,22 @@ async function importAsTake(context: TakeContext, probe: MediaProbe): Promise<Ad
   return { takeId: id, isNewTake: true };
 }
 
-/** Gives a record to a file that has none. An invalid file is left untouched, and yields null. */
-export async function adoptOrphan(context: TakeContext, path: string): Promise<Adoption | null> {
-  const probe = await probeMedia(context, path);
-  if (!probe) return null;
-  return (
-    (await relinkFile(context, probe)) ??
-    (await appendToTake(context, probe)) ??
-    importAsTake(context, probe)
-  );
+function isListed({ repository }: TakeContext, path: string): boolean {
+  return repository
+    .listRecords()
+    .some(({ files }) => files.some((file) => file.localPath === path));
+}
+
+/** Gives a record to a file. Resolves with null when the file is invalid or already has one. */
+export function adoptOrphan(context: TakeContext, path: string): Promise<Adoption | null> {
+  return context.adoptionMutex.runExclusive(async () => {
+    if (isListed(context, path)) return null;
+    const probe = await probeMedia(context, path);
+    if (!probe) return null;
+    return (
+      (await relinkFile(context, probe)) ??
+      (await appendToTake(context, probe)) ??
+      importAsTake(context, probe)
+    );
+  });
 }

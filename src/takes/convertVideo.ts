@@ -8,7 +8,7 @@ import { getConvertedPath, TEMPORARY_DIRECTORY } from './paths';
 import type { MediaFile, Take } from './schema';
 import type { TakeContext } from './TakeContext';
 import { TakeError } from './TakeError';
-import { addFiles } from './takeRecord';
+import { addFiles, patchTake } from './takeRecord';
 import { createMissingThumbnails } from './thumbnails';
 
 interface ConversionCallbacks {
@@ -30,13 +30,17 @@ function commitConvertedFile(
     const probe = await probeMedia(context, temporaryPath);
     if (!probe) throw new Error(`Converted file ${temporaryPath} has no video track`);
 
+    await repository.updateRecord(take.id, (record) => patchTake(record, { isScanPending: true }));
     await fileStore.createDirectory(take.directoryPath);
     await fileStore.moveFile(temporaryPath, localPath);
     const file = {
       ...createMediaFile(generateUuid(), take, { ...probe, localPath }),
       sourceFileId: source.id,
     };
-    await repository.updateRecord(take.id, (record) => addFiles(record, [file]));
+    // The flag returns to its earlier value, because the other video's copy may be unlisted.
+    await repository.updateRecord(take.id, (record) =>
+      patchTake(addFiles(record, [file]), { isScanPending: take.isScanPending }),
+    );
   });
 }
 
@@ -84,7 +88,8 @@ export async function convertVideo(
       getConvertedPath(take, source.outputKind, container),
     );
   } finally {
-    await fileStore.deleteFile(temporaryPath);
+    // A failure here must not replace the conversion's result. The next launch deletes the file.
+    await fileStore.deleteFile(temporaryPath).catch(() => undefined);
   }
   await createMissingThumbnails(context, take.id);
 }

@@ -1,5 +1,6 @@
 import { hasReadAccess } from '@/services/Permissions';
 
+import { probeMedia } from './mediaFile';
 import { getThumbnailDirectory, listRecordingPaths } from './paths';
 import type { TakeRecord } from './schema';
 import { listSelectedFiles, type MediaSelection } from './selection';
@@ -8,12 +9,17 @@ import { TakeError } from './TakeError';
 
 /** Deletes the library copies of every selection behind one system prompt. */
 export async function deleteLibraryCopies(
-  { permissions, photoLibrary, repository }: TakeContext,
+  context: TakeContext,
   selections: MediaSelection[],
 ): Promise<'deleted' | 'declined'> {
-  const assetIds = selections
-    .flatMap((selection) => listSelectedFiles(repository, selection))
-    .flatMap((file) => file.photoLibraryId ?? []);
+  const { permissions, photoLibrary, repository } = context;
+  // Waits for a running save, so that the copies which it is making are included.
+  const files = await Promise.all(
+    selections.map((selection) =>
+      context.runExclusive(selection.takeId, async () => listSelectedFiles(repository, selection)),
+    ),
+  );
+  const assetIds = files.flat().flatMap((file) => file.photoLibraryId ?? []);
   if (assetIds.length === 0) return 'deleted';
   if (!hasReadAccess(await permissions.getPermissionStatus('library'))) {
     throw new TakeError('noAccess', 'Deleting library assets requires read access');
@@ -21,18 +27,23 @@ export async function deleteLibraryCopies(
   return photoLibrary.deleteAssets(assetIds);
 }
 
-async function removeTake(
-  { fileStore, repository }: TakeContext,
-  record: TakeRecord,
+export async function deleteDirectoryIfEmpty(
+  { fileStore }: TakeContext,
+  path: string,
 ): Promise<void> {
+  if ((await fileStore.listDirectory(path)).length === 0) await fileStore.deleteDirectory(path);
+}
+
+/** A valid file that the take never listed stays in place, and the next launch imports it. */
+async function removeTake(context: TakeContext, record: TakeRecord): Promise<void> {
+  const { fileStore, repository } = context;
   const { take } = record;
   // An unplayable recording has no entry in `files`, but still occupies storage.
-  for (const path of listRecordingPaths(take)) await fileStore.deleteFile(path);
-  await fileStore.deleteDirectory(getThumbnailDirectory(take.id));
-  // Any other file was never shown as part of this take. It stays, and the next launch imports it.
-  if ((await fileStore.listDirectory(take.directoryPath)).length === 0) {
-    await fileStore.deleteDirectory(take.directoryPath);
+  for (const path of listRecordingPaths(take)) {
+    if (!(await probeMedia(context, path))) await fileStore.deleteFile(path);
   }
+  await fileStore.deleteDirectory(getThumbnailDirectory(take.id));
+  await deleteDirectoryIfEmpty(context, take.directoryPath);
   await repository.removeRecord(record);
 }
 

@@ -2,14 +2,21 @@ import { getMediaType } from './mediaName';
 import { joinPath, parseTakeId } from './paths';
 import type { TakeContext } from './TakeContext';
 
+/** The directory of an unreadable record counts too: its files are left to that record. */
+function isKnownTakeDirectory({ repository }: TakeContext, path: string): boolean {
+  const takeId = parseTakeId(path);
+  if (!takeId || !repository.isKnownTake(takeId)) return false;
+  const record = repository.findRecord(takeId);
+  return !record || record.take.directoryPath === path;
+}
+
 async function listMediaPaths(context: TakeContext, directoryPath: string): Promise<string[]> {
   const mediaPaths: string[] = [];
   for (const { name, isDirectory } of await context.fileStore.listDirectory(directoryPath)) {
     if (name.startsWith('.')) continue;
     const path = joinPath(directoryPath, name);
     if (isDirectory) {
-      const takeId = parseTakeId(path);
-      if (takeId && context.repository.isKnownTake(takeId)) continue;
+      if (isKnownTakeDirectory(context, path)) continue;
       mediaPaths.push(...(await listMediaPaths(context, path)));
     } else if (getMediaType(path)) {
       mediaPaths.push(path);
@@ -32,5 +39,6 @@ export async function findOrphanedPaths(
     if (orphanedPaths.size === 0) break;
     for (const { localPath } of files) if (localPath) orphanedPaths.delete(localPath);
   }
-  return [...orphanedPaths];
+  // An original has a shorter name than its conversion or duplicate, and must be adopted first.
+  return [...orphanedPaths].sort((left, right) => left.length - right.length);
 }

@@ -1,10 +1,9 @@
 import { adoptOrphan } from './adoptOrphan';
-import { recoverTake } from './finalizeTake';
 import { findOrphanedPaths } from './findOrphans';
+import { reconcileTake } from './reconcileTake';
 import type { TakeRecord } from './schema';
 import type { TakeContext } from './TakeContext';
 import { isUnfinished } from './takeRecord';
-import { createMissingThumbnails } from './thumbnails';
 
 export interface RecoveryReport {
   /** Interrupted takes with at least one playable video. */
@@ -16,25 +15,6 @@ export interface RecoveryReport {
   errorCount: number;
   /** Takes whose save target an earlier launch did not apply. */
   unsavedTakeIds: string[];
-}
-
-/**
- * Brings an inactive take's record in line with its directory: finishes an interrupted recording,
- * adopts files that were written or renamed without a record, and creates missing thumbnails.
- */
-export async function reconcileTake(context: TakeContext, takeId: string): Promise<void> {
-  await recoverTake(context, takeId);
-  const affectedTakeIds = new Set([takeId]);
-  await context.runExclusive(takeId, async () => {
-    const take = context.repository.findRecord(takeId)?.take;
-    if (!take) return;
-    for (const path of await findOrphanedPaths(context, take.directoryPath)) {
-      const adoption = await adoptOrphan(context, path);
-      if (adoption) affectedTakeIds.add(adoption.takeId);
-    }
-  });
-  for (const affectedTakeId of affectedTakeIds)
-    await createMissingThumbnails(context, affectedTakeId);
 }
 
 /**
@@ -61,7 +41,7 @@ export async function recoverLibrary(
 
   async function resumeTake({ take }: TakeRecord): Promise<void> {
     await reconcileTake(context, take.id);
-    report.unsavedTakeIds.push(take.id);
+    if (take.isSavePending) report.unsavedTakeIds.push(take.id);
     if (!isUnfinished(take)) return;
     if (repository.findRecord(take.id)?.take.status === 'failed') report.failedCount++;
     else report.recoveredCount++;
@@ -69,7 +49,7 @@ export async function recoverLibrary(
 
   await repository.loadRecords(async (records) => {
     const interruptedRecords = records.filter(
-      ({ take }) => isUnfinished(take) || take.isSavePending,
+      ({ take }) => isUnfinished(take) || take.isSavePending || take.isScanPending,
     );
     for (const record of interruptedRecords) await resumeTake(record).catch(countError);
     await yieldControl();
@@ -77,7 +57,7 @@ export async function recoverLibrary(
 
   for (const path of (await findOrphanedPaths(context, '').catch(countError)) ?? []) {
     const adoption = await adoptOrphan(context, path).catch(countError);
-    if (adoption) await createMissingThumbnails(context, adoption.takeId);
+    if (adoption) await reconcileTake(context, adoption.takeId).catch(countError);
     if (adoption?.isNewTake) report.importedCount++;
     await yieldControl();
   }

@@ -2,6 +2,7 @@ import type { SaveTarget } from '@/capture/settings';
 import { hasSpaceForFile } from '@/capture/storage';
 import { hasAccess } from '@/services/Permissions';
 
+import { deleteDirectoryIfEmpty } from './deleteMedia';
 import { findLocalUri, locateLibraryCopy } from './locateFile';
 import type { MediaFile } from './schema';
 import { listSelectedFiles, type MediaSelection } from './selection';
@@ -35,24 +36,34 @@ export function copyToLibrary(
   return context.runExclusive(selection.takeId, async () => {
     const outcomes: SaveOutcome[] = [];
     for (const file of listSelectedFiles(context.repository, selection)) {
-      outcomes.push(await copyFile(context, file).catch(() => 'failed' as const));
+      const outcome = context.libraryCopyMutex.runExclusive(() => copyFile(context, file));
+      outcomes.push(await outcome.catch(() => 'failed' as const));
     }
     return outcomes;
   });
 }
 
+/** A file whose size has changed since it was listed may hold footage that its asset lacks. */
+async function removeLocalCopy(context: TakeContext, file: MediaFile): Promise<void> {
+  const { fileStore, repository } = context;
+  if (file.localPath === null) return;
+  if ((await locateLibraryCopy(context, file)).state !== 'available') return;
+  const fileInfo = await fileStore.getFileInfo(file.localPath);
+  if (fileInfo && fileInfo.sizeBytes !== file.sizeBytes) return;
+
+  await fileStore.deleteFile(file.localPath);
+  await repository.updateRecord(file.takeId, (record) =>
+    patchFile(record, file.id, { localPath: null }),
+  );
+}
+
 /** Deletes each local file whose asset id is persisted and whose asset reads back. */
 function removeLocalCopies(context: TakeContext, takeId: string): Promise<void> {
-  const { fileStore, repository } = context;
   return context.runExclusive(takeId, async () => {
-    for (const file of listSelectedFiles(repository, { takeId })) {
-      if (file.localPath === null) continue;
-      if ((await locateLibraryCopy(context, file)).state !== 'available') continue;
-      await fileStore.deleteFile(file.localPath);
-      await repository.updateRecord(takeId, (record) =>
-        patchFile(record, file.id, { localPath: null }),
-      );
-    }
+    const record = context.repository.findRecord(takeId);
+    if (!record) return;
+    for (const file of record.files) await removeLocalCopy(context, file);
+    await deleteDirectoryIfEmpty(context, record.take.directoryPath);
   });
 }
 

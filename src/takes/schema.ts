@@ -26,6 +26,8 @@ const takeSchema = z.object({
   stopReason: z.enum([...STOP_REASONS, 'recovered', 'imported']).nullable(),
   /** True until the save target has been applied, so that a relaunch can finish the save. */
   isSavePending: z.boolean(),
+  /** True while the directory may hold a file that `files` lacks, so that a relaunch lists it. */
+  isScanPending: z.boolean().optional(),
   durationMs: countSchema,
   mode: z.enum(CAPTURE_MODES).nullable(),
   lens: z.enum(FORMAT_LENSES).nullable(),

@@ -71,7 +71,8 @@ export async function startTake(context: TakeContext, parameters: TakeParameters
     );
     await captureEngine.startRecording(buildRecordingRequest(takeId, uris, setup, plan));
   } catch (error) {
-    await deleteFromApp(context, { takeId });
+    // The caller needs the cause of the refusal. A remaining record is recovered as a failed take.
+    await deleteFromApp(context, { takeId }).catch(() => undefined);
     throw error;
   }
 }

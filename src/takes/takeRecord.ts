@@ -50,10 +50,22 @@ export function patchFile(
   };
 }
 
-/** Appends `files`. Each replaces any earlier entry with the same `localPath`. */
+/** A library copy that was made at another size lacks part of the file, so its id is dropped. */
+function mergeFile(file: MediaFile, earlier: MediaFile | undefined): MediaFile {
+  if (!earlier) return file;
+  const photoLibraryId = earlier.sizeBytes === file.sizeBytes ? earlier.photoLibraryId : null;
+  return { ...file, id: earlier.id, thumbnailPath: earlier.thumbnailPath, photoLibraryId };
+}
+
+/** Appends `files`. Each updates any earlier entry with the same `localPath`. */
 export function addFiles(record: TakeRecord, files: MediaFile[]): TakeRecord {
-  const otherFiles = record.files.filter(
-    (file) => !files.some(({ localPath }) => localPath === file.localPath),
-  );
-  return { ...record, files: [...otherFiles, ...files] };
+  const findSamePath = (candidates: MediaFile[], file: MediaFile) =>
+    candidates.find(({ localPath }) => localPath === file.localPath);
+  return {
+    ...record,
+    files: [
+      ...record.files.filter((file) => !findSamePath(files, file)),
+      ...files.map((file) => mergeFile(file, findSamePath(record.files, file))),
+    ],
+  };
 }
