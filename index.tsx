@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/components/AppRoot';
+import { createAccessibility } from '@/services/expo/accessibility';
 import { createCaptureEngine } from '@/services/expo/captureEngine';
 import { createDisplay } from '@/services/expo/display';
 import { createFileStore } from '@/services/expo/fileStore';
@@ -15,6 +16,7 @@ import { createShareSheet } from '@/services/expo/shareSheet';
 import type { Services } from '@/services/Services';
 
 const services: Services = {
+  accessibility: createAccessibility(),
   captureEngine: createCaptureEngine(),
   display: createDisplay(),
   fileStore: createFileStore(),

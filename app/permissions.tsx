@@ -16,6 +16,7 @@ const ALL_KINDS: PermissionKind[] = [...REQUIRED_KINDS, 'library'];
 export default function PermissionsScreen() {
   const { permissionStore } = useStores();
   const statuses = useStore(permissionStore);
+  const hasCaptureAccess = selectHasCaptureAccess(statuses);
   const isCameraDenied = statuses.camera.state === 'denied';
   const isMicrophoneDenied = statuses.microphone.state === 'denied';
   const isDenied = isCameraDenied || isMicrophoneDenied;
@@ -47,8 +48,8 @@ export default function PermissionsScreen() {
           <Button
             label="Continue"
             variant="accent"
-            accessibilityHint="Needs camera and microphone access"
-            disabled={!selectHasCaptureAccess(statuses)}
+            accessibilityHint={hasCaptureAccess ? undefined : 'Needs camera and microphone access'}
+            disabled={!hasCaptureAccess}
             onPress={() => router.dismissTo('/')}
           />
         )

@@ -4,6 +4,7 @@ import type { DeviceCaps } from '@modules/capture-engine/contract';
 
 import { DEVICE_PROFILES, type DeviceName } from '../devices';
 import { FakeCaptureEngine } from './engine/FakeCaptureEngine';
+import { FakeAccessibility } from './FakeAccessibility';
 import { FakeDisplay } from './FakeDisplay';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeHaptics } from './FakeHaptics';
@@ -32,6 +33,7 @@ export interface FakeOptions {
 }
 
 export interface FakeServices extends Services {
+  accessibility: FakeAccessibility;
   captureEngine: FakeCaptureEngine;
   display: FakeDisplay;
   fileStore: FakeFileStore;
@@ -64,6 +66,7 @@ export function createFakeServices(options: FakeOptions = {}): FakeServices {
   const captureEngine = new FakeCaptureEngine(phone);
 
   return {
+    accessibility: new FakeAccessibility(),
     captureEngine,
     display: new FakeDisplay(),
     fileStore,

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
@@ -26,6 +27,8 @@ export function useDeviceTest(target: TestTarget) {
   const { setupStore } = useStores();
   const [state, setState] = useState<DeviceTestState>({ phase: 'idle' });
   const abortControllerRef = useRef<AbortController>(null);
+  // A cancelled run holds the camera until its files are closed.
+  const [runMutex] = useState(() => new Mutex());
   const isRunning = state.phase === 'running';
 
   function startTest(scope: TestScope): void {
@@ -35,13 +38,15 @@ export function useDeviceTest(target: TestTarget) {
     const setStateUnlessAborted = (nextState: DeviceTestState) => {
       if (!signal.aborted) setState(nextState);
     };
-    runDeviceTest(services, {
-      ...target,
-      scope,
-      signal,
-      deviceOrientation: setupStore.getState().deviceOrientation,
-      onProgress: (progress) => setStateUnlessAborted({ phase: 'running', scope, progress }),
-    }).then(
+    const runTest = () =>
+      runDeviceTest(services, {
+        ...target,
+        scope,
+        signal,
+        deviceOrientation: setupStore.getState().deviceOrientation,
+        onProgress: (progress) => setStateUnlessAborted({ phase: 'running', scope, progress }),
+      });
+    runMutex.runExclusive(runTest).then(
       (report) => setStateUnlessAborted({ phase: 'finished', report }),
       (error) => setStateUnlessAborted({ phase: 'failed', scope, error }),
     );

@@ -1,3 +1,4 @@
+import type { Accessibility } from './Accessibility';
 import type { CaptureEngine } from './CaptureEngine';
 import type { Display } from './Display';
 import type { FileStore } from './FileStore';
@@ -11,6 +12,7 @@ import type { ShareSheet } from './ShareSheet';
 
 /** Every device boundary. An entry point creates one set and passes it to `AppRoot`. */
 export interface Services {
+  accessibility: Accessibility;
   captureEngine: CaptureEngine;
   display: Display;
   fileStore: FileStore;

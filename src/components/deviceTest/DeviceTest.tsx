@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { listAllFormats, type TestTarget } from '@/deviceTest/runDeviceTest';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDeviceTest } from '@/hooks/useDeviceTest';
 
 import { describeTestError } from './reportText';
@@ -9,8 +10,11 @@ import { RunningTest } from './RunningTest';
 import { TestIntro } from './TestIntro';
 import { TestResults } from './TestResults';
 
+const FAILURE_TITLE = 'The test didn’t finish';
+
 export function DeviceTest({ target }: { target: TestTarget }) {
   const { state, startTest, resetTest } = useDeviceTest(target);
+  useAnnouncement(state.phase === 'failed' ? FAILURE_TITLE : undefined);
 
   switch (state.phase) {
     case 'idle':
@@ -31,7 +35,7 @@ export function DeviceTest({ target }: { target: TestTarget }) {
         <EmptyState
           icon={CircleAlert}
           iconColor="danger"
-          title="The test didn’t finish"
+          title={FAILURE_TITLE}
           message={describeTestError(state.error)}
           action={{ label: 'Try again', onPress: () => startTest(state.scope) }}
         />

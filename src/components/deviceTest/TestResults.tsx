@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { CaptureFormat } from '@/capture/captureFormat';
 import { APP_VERSION_LABEL } from '@/components/settings/appVersion';
 import { Button } from '@/components/ui/Button';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { hasPassed, type TestReport } from '@/deviceTest/runDeviceTest';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { formatSize } from '@/text/formatters';
@@ -27,9 +27,7 @@ export function TestResults({ report, onReset }: { report: TestReport; onReset: 
   const { current, results, suggestion } = report;
   const { title, message } = describeVerdict(report);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(`${title}. ${message}`);
 
   function applyFormat(format: CaptureFormat) {
     setupStore.selectFormat(format);

@@ -38,6 +38,9 @@ export function listMetrics({ measurement, plan, failedChecks }: FormatResult): 
   });
 
   return [
+    ...(failedChecks.includes('recording')
+      ? [createMetric('Recording', 'Stopped early', 'recording')]
+      : []),
     ...OUTPUT_KINDS.map((outputKind) =>
       createMetric(
         OUTPUT_KIND_LABELS[outputKind],

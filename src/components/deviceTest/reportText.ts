@@ -46,9 +46,10 @@ function describeSuccess(results: FormatResult[]): string {
     : `Your current format is fine, but ${formatCount(failedCount, 'other')} had problems.`;
 }
 
-function describeRemedy({ current, suggestion }: TestReport): string {
+function describeRemedy({ current, results, suggestion }: TestReport): string {
   if (!suggestion) {
-    return 'No smaller format passed. Let the phone cool, close other apps and test again.';
+    const advice = 'Let the phone cool, close other apps and test again.';
+    return results.length === 1 ? advice : `No smaller format passed. ${advice}`;
   }
   const mode = suggestion.lens === current.setup.format.lens ? '' : ` in ${MODE_LABELS.single}`;
   return `It keeps up at ${formatSize(suggestion.sensorSize)}${mode}.`;

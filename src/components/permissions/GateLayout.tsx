@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, ScrollColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { HeroPicture } from './HeroPicture';
@@ -31,6 +32,8 @@ export function GateLayout({ title, message, isDenied, permissionList, action }:
   const orientation = window.width > window.height ? 'landscape' : 'portrait';
   const columnWidth = orientation === 'portrait' ? width : (width - spacing.xl) / 2;
 
+  useAnnouncement(isDenied ? `${title}. ${message}` : undefined);
+
   const introduction = (
     <View style={[styles.introduction, orientation === 'landscape' && styles.column]}>
       <HeroPicture
@@ -38,7 +41,7 @@ export function GateLayout({ title, message, isDenied, permissionList, action }:
         maxHeight={height - RESERVED_HEIGHTS[orientation]}
         isGray={isDenied}
       />
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <Text
           role="heading"
           variant={columnWidth >= DISPLAY_TITLE_MIN_WIDTH ? 'display' : 'title'}

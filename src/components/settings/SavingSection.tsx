@@ -53,7 +53,13 @@ export function SavingSection({
         />
         {!hasLibraryAccess && (
           <Row title={NO_ACCESS_TEXT} description="Takes stay in the app folder">
-            <Button variant="light" size="small" disabled={disabled} {...accessAction} />
+            <Button
+              aria-label={`${accessAction.label} Photos access`}
+              variant="light"
+              size="small"
+              disabled={disabled}
+              {...accessAction}
+            />
           </Row>
         )}
         {setup && (

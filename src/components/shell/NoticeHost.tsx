@@ -4,13 +4,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
+import { useCurrentNotice } from '@/hooks/useCurrentNotice';
 import { useStores } from '@/hooks/useStores';
 import type { Notice } from '@/text/notices/Notice';
 import { type ColorName, spacing, timings } from '@/theme';
@@ -23,30 +22,11 @@ const NOTICE_ICONS: Record<Notice['kind'], { icon: LucideIcon; iconColor: ColorN
   error: { icon: CircleAlert, iconColor: 'danger' },
 };
 
-const SHORT_TIMEOUT_MS = 4000;
-const LONG_TIMEOUT_MS = 8000;
-
-function getTimeoutMs({ kind }: Notice, hasSuccessor: boolean): number {
-  return hasSuccessor || kind === 'info' || kind === 'success' ? SHORT_TIMEOUT_MS : LONG_TIMEOUT_MS;
-}
-
 /** Shows the first queued notice above every screen and sheet. */
 export function NoticeHost() {
   const { noticeStore, permissionStore } = useStores();
-  const notice = useStore(noticeStore, ({ queue }) => queue[0]);
-  const hasSuccessor = useStore(noticeStore, ({ queue }) => queue.length > 1);
+  const notice = useCurrentNotice();
   const { top, left, right } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.message}`);
-  }, [notice]);
-
-  useEffect(() => {
-    if (!notice) return;
-    const timeoutMs = getTimeoutMs(notice, hasSuccessor);
-    const timeout = setTimeout(() => noticeStore.dismissNotice(notice), timeoutMs);
-    return () => clearTimeout(timeout);
-  }, [notice, hasSuccessor, noticeStore]);
 
   return (
     <View

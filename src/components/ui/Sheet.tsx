@@ -1,11 +1,18 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type Text as NativeText,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useServices } from '@/hooks/useServices';
 import { colors, radii, sizes, spacing, timings } from '@/theme';
 
 import { useSheetRegistration } from './SheetProvider';
@@ -57,7 +64,10 @@ function SheetPanel({
   subtitleVariant = 'footnote',
   children,
 }: SheetProps) {
+  const { accessibility } = useServices();
   const sheetRef = useRef<BottomSheet>(null);
+  const titleRef = useRef<NativeText>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const animatedIndex = useSharedValue(-1);
@@ -69,9 +79,10 @@ function SheetPanel({
     else sheetRef.current?.close();
   }, [isOpen]);
 
+  // A screen reader cannot focus the title while it is still off screen.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    if (isExpanded && titleRef.current) accessibility.focusView(titleRef.current);
+  }, [accessibility, isExpanded, title]);
 
   return (
     <View
@@ -79,6 +90,8 @@ function SheetPanel({
       aria-label={title}
       aria-modal={isOpen}
       aria-hidden={!isOpen}
+      // A flattened view has no native counterpart to receive the escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
@@ -97,13 +110,14 @@ function SheetPanel({
         enablePanDownToClose
         maxDynamicContentSize={height > width ? height * PORTRAIT_HEIGHT_FRACTION : undefined}
         topInset={insets.top + spacing.md}
+        onChange={(index) => setIsExpanded(index === 0)}
         onClose={isOpen ? onClose : undefined}
         style={{ marginHorizontal: sideMargin }}
       >
         <BottomSheetScrollView>
           <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
             <View style={styles.header}>
-              <Text role="heading" variant="title">
+              <Text ref={titleRef} role="heading" variant="title">
                 {title}
               </Text>
               {subtitle !== undefined && (
