@@ -8,6 +8,8 @@ const DRIFT_FRACTION = 0.012;
 const TORCH_EV = 0.7;
 const LOG_CONTRAST = 0.6;
 
+const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
+
 export const LOG_FILTER = `contrast(${LOG_CONTRAST})`;
 export const INVERSE_LOG_FILTER = `contrast(${1 / LOG_CONTRAST})`;
 
@@ -51,7 +53,7 @@ export function drawOutput(
     ? Math.max(width / cropRect.height, height / cropRect.width)
     : Math.max(width / cropRect.width, height / cropRect.height);
   const sidePx = computeSceneSidePx(session, outputKind);
-  const timeMs = performance.now();
+  const timeMs = reducedMotionQuery.matches ? 0 : performance.now();
   const x = (DRIFT_FRACTION * Math.sin(timeMs / 3100) - 0.5) * sidePx;
   const y = (DRIFT_FRACTION * Math.sin(timeMs / 4700) * 0.5 - 0.5) * sidePx;
 

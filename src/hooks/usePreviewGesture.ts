@@ -35,20 +35,24 @@ export function usePreviewGesture(outputKind: OutputKind, width: number, height:
   }
 
   const focusTap = Gesture.Tap()
+    .withTestId(`${outputKind}-focus-tap`)
     .runOnJS(true)
     .enabled(canFocus)
     .onStart((event) => focusAtPosition(event, false));
   const lockPress = Gesture.LongPress()
+    .withTestId(`${outputKind}-lock-press`)
     .runOnJS(true)
     .enabled(canFocus)
     .onStart((event) => focusAtPosition(event, true));
   const exposurePan = Gesture.Pan()
+    .withTestId(`${outputKind}-exposure-pan`)
     .runOnJS(true)
     .enabled(canFocus)
     .onChange(({ changeY }) => {
       void controlStore.adjustExposureBias(outputKind, -changeY / DRAG_POINTS_PER_EV);
     });
   const reframePan = Gesture.Pan()
+    .withTestId(`${outputKind}-reframe-pan`)
     .runOnJS(true)
     .enabled(isPreviewRunning && isReframing)
     .onStart(() => controlStore.beginCropDrag(outputKind))

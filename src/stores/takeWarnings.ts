@@ -30,18 +30,26 @@ export function watchTakeWarnings({
     shownNotices.add(notice);
   }
 
+  /** A warning that outlived its take would delay the notice that says why the take stopped. */
+  function dismissShownNotices(): void {
+    shownNotices.forEach(noticeStore.dismissNotice);
+    shownNotices.clear();
+  }
+
   function checkConditions(): void {
     const recording = recordingStore.getState();
     const conditions = conditionStore.getState();
-    if (!selectIsCapturing(recording)) return shownNotices.clear();
+    if (!selectIsCapturing(recording)) return dismissShownNotices();
     if (selectIsStorageLow(conditions)) showNoticeOnce(RECORDING_NOTICES.storageLow);
     if (conditions.thermalState !== 'nominal') showNoticeOnce(RECORDING_NOTICES.hotPhone);
     if (recording.droppedFrameCount >= DROPPED_FRAME_WARNING_COUNT)
       showNoticeOnce(RECORDING_NOTICES.droppedFrames);
+    if (audioStore.getState().warning === 'silence') showNoticeOnce(RECORDING_NOTICES.silence);
   }
 
   recordingStore.subscribe(checkConditions);
   conditionStore.subscribe(checkConditions);
+  audioStore.subscribe(checkConditions);
   audioStore.subscribe(({ input }, previous) => {
     const wasUnplugged = input?.isBuiltIn && previous.input?.isBuiltIn === false;
     if (wasUnplugged && selectIsCapturing(recordingStore.getState())) {

@@ -30,6 +30,11 @@ export const RECORDING_NOTICES = {
     title: 'Frames are being dropped',
     message: 'Try a smaller format for the next take.',
   },
+  silence: {
+    kind: 'warning',
+    title: 'No sound is being recorded',
+    message: 'Check that your microphone is on and uncovered.',
+  },
   microphoneUnplugged: {
     kind: 'warning',
     title: 'Microphone disconnected',

@@ -2,7 +2,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { useIsPreviewRunning } from '@/hooks/useCameraState';
+import { useCaptureSetup, useIsPreviewRunning } from '@/hooks/useCameraState';
 import { usePreviewGesture } from '@/hooks/usePreviewGesture';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
@@ -18,10 +18,8 @@ import { ReframeOverlay } from './ReframeOverlay';
 import type { ViewSize } from '../layout/cameraLayout';
 
 const CENTER_POINT = { x: 0.5, y: 0.5 };
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'activate', label: 'Focus on the center' },
-  { name: 'longpress', label: 'Lock focus and exposure' },
-];
+const FOCUS_ACTION = { name: 'activate', label: 'Focus on the center' };
+const LOCK_ACTION = { name: 'longpress', label: 'Lock focus and exposure' };
 
 interface PreviewProps {
   outputKind: OutputKind;
@@ -34,6 +32,7 @@ export function Preview({ outputKind, size }: PreviewProps) {
   const { controlStore } = useStores();
   const isPreviewRunning = useIsPreviewRunning();
   const isReframing = useStore(controlStore, (state) => state.isReframing);
+  const supportsLock = useCaptureSetup()?.format.sources[outputKind].camera.supportsLock;
   const gesture = usePreviewGesture(outputKind, size.width, size.height);
 
   function focusOnCenter({ nativeEvent }: AccessibilityActionEvent) {
@@ -48,7 +47,7 @@ export function Preview({ outputKind, size }: PreviewProps) {
           accessible
           role="img"
           aria-label={`${OUTPUT_KIND_LABELS[outputKind]} preview`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={supportsLock ? [FOCUS_ACTION, LOCK_ACTION] : [FOCUS_ACTION]}
           onAccessibilityAction={focusOnCenter}
           collapsable={false}
           style={StyleSheet.absoluteFill}

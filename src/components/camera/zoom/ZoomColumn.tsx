@@ -53,6 +53,7 @@ export function ZoomColumn({ height }: { height: number }) {
   }
 
   const pan = Gesture.Pan()
+    .withTestId('zoom-pan')
     .onUpdate(({ y }) => {
       'worklet';
       const fraction = clamp(1 - (y - STEP_SIZE / 2) / trackLength, 0, 1);

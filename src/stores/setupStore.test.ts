@@ -1,0 +1,149 @@
+import { flushWork } from '../../test/support/fakeClock';
+import {
+  launchStores,
+  listNotices,
+  relaunchStores,
+  startTake,
+} from '../../test/support/launchStores';
+
+const LANDSCAPE_GRAVITY = { x: -1, y: 0, z: 0 };
+
+function getSetup(app) {
+  return app.setupStore.getState().setup;
+}
+
+function selectFormatByWidth(app, width) {
+  const { device, setup } = app.setupStore.getState();
+  const formats = device.catalog[setup.format.lens];
+  app.setupStore.selectFormat(formats.find(({ sensorSize }) => sensorSize.width === width));
+}
+
+describe('the format', () => {
+  it('is the largest one at first launch', async () => {
+    const app = await launchStores();
+
+    expect(getSetup(app).format.sensorSize).toEqual({ width: 4032, height: 3024 });
+  });
+
+  it('survives a relaunch', async () => {
+    const app = await launchStores();
+    selectFormatByWidth(app, 3840);
+
+    const relaunchedApp = await relaunchStores(app);
+
+    expect(getSetup(relaunchedApp).format.sensorSize).toEqual({ width: 3840, height: 2160 });
+  });
+
+  it('is restored after a switch to dual lens and back', async () => {
+    const app = await launchStores();
+    selectFormatByWidth(app, 3264);
+    app.setupStore.selectMode('dual');
+
+    app.setupStore.selectMode('single');
+
+    expect(getSetup(app).format.sensorSize).toEqual({ width: 3264, height: 2448 });
+  });
+
+  it('turns log off with a notice when it has no log profile', async () => {
+    const app = await launchStores({ settings: { logEnabled: true } });
+
+    selectFormatByWidth(app, 3264);
+
+    expect(app.settingsStore.getState().logEnabled).toBe(false);
+    expect(listNotices(app)).toMatchObject([{ title: 'Log is off' }]);
+  });
+
+  it('changes without a notice when every setting fits', async () => {
+    const app = await launchStores({ settings: { logEnabled: true } });
+
+    selectFormatByWidth(app, 3840);
+
+    expect(listNotices(app)).toEqual([]);
+  });
+});
+
+describe('dual-lens mode', () => {
+  it('takes the vertical output from the main camera and the horizontal from the ultra-wide', async () => {
+    const app = await launchStores();
+
+    app.setupStore.selectMode('dual');
+
+    expect(app.setupStore.getState().plan).toMatchObject({
+      vertical: { cameraId: 'wide' },
+      horizontal: { cameraId: 'ultrawide' },
+    });
+  });
+
+  it('falls back to single lens on a device without it', async () => {
+    const app = await launchStores({ device: 'single-lens', settings: { lastMode: 'dual' } });
+
+    expect(getSetup(app).settings.lastMode).toBe('single');
+  });
+
+  it('leaves the front camera and says so', async () => {
+    const app = await launchStores({ settings: { cameraFacing: 'front' } });
+
+    app.setupStore.selectMode('dual');
+
+    expect(getSetup(app).settings.cameraFacing).toBe('back');
+    expect(listNotices(app)).toMatchObject([{ title: 'Switched to the rear cameras' }]);
+  });
+});
+
+describe('the front camera', () => {
+  it('uses its own largest format', async () => {
+    const app = await launchStores();
+
+    app.setupStore.switchCamera();
+
+    expect(getSetup(app).format.sensorSize).toEqual({ width: 3088, height: 2316 });
+  });
+
+  it('runs with mirrored previews', async () => {
+    const app = await launchStores();
+
+    app.setupStore.switchCamera();
+    await flushWork();
+
+    expect(app.services.captureEngine.session.plan).toMatchObject({
+      vertical: { cameraId: 'front', isPreviewMirrored: true },
+      horizontal: { cameraId: 'front', isPreviewMirrored: true },
+    });
+  });
+
+  it('leaves dual-lens mode and says so', async () => {
+    const app = await launchStores({ settings: { lastMode: 'dual' } });
+
+    app.setupStore.switchCamera();
+
+    expect(getSetup(app).settings.lastMode).toBe('single');
+    expect(listNotices(app)).toMatchObject([{ title: 'Switched to Single lens' }]);
+  });
+});
+
+it('plans the sideways sizes once gravity says that the phone is sideways', async () => {
+  const app = await launchStores();
+
+  app.setupStore.applyGravity(LANDSCAPE_GRAVITY);
+
+  expect(app.setupStore.getState().plan).toMatchObject({
+    vertical: { outputSize: { width: 1700, height: 3024 } },
+    horizontal: { outputSize: { width: 4032, height: 2268 } },
+  });
+});
+
+it.each([
+  ['setting', (app) => app.setupStore.changeSettings({ fps: 24 })],
+  ['format', (app) => selectFormatByWidth(app, 3840)],
+  ['mode', (app) => app.setupStore.selectMode('dual')],
+  ['camera', (app) => app.setupStore.switchCamera()],
+  ['orientation', (app) => app.setupStore.applyGravity(LANDSCAPE_GRAVITY)],
+])('ignores a change of %s during a take', async (_name, changeSetup) => {
+  const app = await launchStores();
+  await startTake(app);
+  const stateAtStart = app.setupStore.getState();
+
+  changeSetup(app);
+
+  expect(app.setupStore.getState()).toBe(stateAtStart);
+});

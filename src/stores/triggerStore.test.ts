@@ -1,0 +1,93 @@
+import { advanceTime, flushWork } from '../../test/support/fakeClock';
+import { getRecord, launchStores, startTake } from '../../test/support/launchStores';
+
+function getPhase(app) {
+  return app.recordingStore.getState().phase;
+}
+
+async function launchWithCountdown(countdownSeconds) {
+  const app = await launchStores();
+  app.preferenceStore.updateState({ countdownSeconds });
+  await app.triggerStore.toggleRecording();
+  return app;
+}
+
+async function pressHardwareButton(app) {
+  app.services.captureEngine.simulateHardwareButton();
+  await flushWork();
+}
+
+describe('a countdown', () => {
+  it('does not record before its last second has passed', async () => {
+    const app = await launchWithCountdown(3);
+
+    await advanceTime(2999);
+
+    expect(app.triggerStore.getState().countdownSecondsLeft).toBe(1);
+    expect(getPhase(app)).toBe('idle');
+  });
+
+  it.each([
+    [3, 3000],
+    [10, 10_000],
+  ])('of %d seconds starts the take after %d ms', async (countdownSeconds, durationMs) => {
+    const app = await launchWithCountdown(countdownSeconds);
+
+    await advanceTime(durationMs);
+
+    expect(getPhase(app)).toBe('recording');
+  });
+
+  it.each([
+    ['the record button', (app) => app.triggerStore.toggleRecording()],
+    ['a hardware button', pressHardwareButton],
+    ['leaving Camera', (app) => app.previewStore.closePreview()],
+    ['an interruption', (app) => app.services.captureEngine.simulatePreviewState('interrupted')],
+  ])('is cancelled by %s', async (_cause, cancelCountdown) => {
+    const app = await launchWithCountdown(3);
+    const startRecording = jest.spyOn(app.services.captureEngine, 'startRecording');
+
+    await cancelCountdown(app);
+    await advanceTime(4000);
+
+    expect(startRecording).not.toHaveBeenCalled();
+  });
+
+  it('continues through a switch to the front camera', async () => {
+    const app = await launchWithCountdown(3);
+
+    app.setupStore.switchCamera();
+    await advanceTime(3000);
+
+    expect(getPhase(app)).toBe('recording');
+  });
+});
+
+describe('a hardware button', () => {
+  it('starts a take', async () => {
+    const app = await launchStores();
+
+    await pressHardwareButton(app);
+
+    expect(getPhase(app)).toBe('recording');
+  });
+
+  it('stops a take', async () => {
+    const app = await launchStores();
+    await startTake(app);
+
+    await pressHardwareButton(app);
+
+    expect(getRecord(app).take).toMatchObject({ status: 'complete', stopReason: 'user' });
+  });
+
+  it('starts no take while another screen runs the engine', async () => {
+    const app = await launchStores();
+    await app.previewStore.closePreview();
+    await app.services.captureEngine.startPreview(app.setupStore.getState().plan);
+
+    await pressHardwareButton(app);
+
+    expect(getPhase(app)).toBe('idle');
+  });
+});
