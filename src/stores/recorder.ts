@@ -45,6 +45,7 @@ export function createRecorder(dependencies: RecorderDependencies) {
   let finishTimeout: ReturnType<typeof setTimeout> | undefined;
   let isPauseChanging = false;
   let isShutterThrottled = false;
+  let lastPhotoNumber = 0;
   let pendingPhotos: Promise<unknown> = Promise.resolve();
 
   /** The engine can end a take at any moment, so each transition names the take that it belongs to. */
@@ -65,6 +66,7 @@ export function createRecorder(dependencies: RecorderDependencies) {
     if (selectIsTakeActive(recordingStore.getState()) || !setup || !plan) return;
     const takeId = context.generateUuid();
     recordingStore.setState({ phase: 'starting', takeId });
+    lastPhotoNumber = 0;
     pendingPhotos = Promise.resolve();
     try {
       await Promise.all([
@@ -129,9 +131,12 @@ export function createRecorder(dependencies: RecorderDependencies) {
     setTimeout(() => (isShutterThrottled = false), MIN_PHOTO_INTERVAL_MS);
 
     recordingStore.setState({ photoCount: photoCount + 1 });
-    const photo = capturePhoto(context, take, photoCount + 1, photoFormat).catch((error) =>
-      noticeStore.showError('Couldn’t take the photo', error),
-    );
+    // A failed photo keeps its number, because its files may exist and be adopted after the take.
+    lastPhotoNumber++;
+    const photo = capturePhoto(context, take, lastPhotoNumber, photoFormat).catch((error) => {
+      updateTakeState(takeId, { photoCount: recordingStore.getState().photoCount - 1 });
+      noticeStore.showError('Couldn’t take the photo', error);
+    });
     pendingPhotos = Promise.all([pendingPhotos, photo]);
     await photo;
   }

@@ -9,7 +9,7 @@ export interface RecordingState {
   /** Media time. */
   durationMs: number;
   droppedFrameCount: number;
-  /** Accepted shutter presses in this take. */
+  /** Accepted shutter presses in this take, without those that failed. */
   photoCount: number;
 }
 
