@@ -35,10 +35,7 @@ export class FakeFileStore implements FileStore {
   }
 
   async listDirectory(path: string) {
-    return Array.from(this.storage.directories.get(path) ?? [], (childPath) => ({
-      name: getFileName(childPath),
-      isDirectory: this.storage.directories.has(childPath),
-    }));
+    return Array.from(this.storage.directories.get(path) ?? [], getFileName);
   }
 
   async createDirectory(path: string) {

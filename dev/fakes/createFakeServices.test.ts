@@ -12,7 +12,7 @@ function createServicesWithPhoto(options) {
 describe('fileStore', () => {
   it('lists only the direct children of a directory', async () => {
     const { fileStore } = createServicesWithPhoto();
-    expect(await fileStore.listDirectory('Takes')).toEqual([{ name: 'day #1', isDirectory: true }]);
+    expect(await fileStore.listDirectory('Takes')).toEqual(['day #1']);
   });
 
   it('frees the space of a deleted directory', async () => {

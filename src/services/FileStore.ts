@@ -1,8 +1,3 @@
-export interface DirectoryEntry {
-  name: string;
-  isDirectory: boolean;
-}
-
 export interface FileInfo {
   sizeBytes: number;
   modifiedAtMs: number;
@@ -12,10 +7,10 @@ export interface FileInfo {
 export interface FileStore {
   /** The URI changes between launches, so it is never stored. */
   getUri(path: string): string;
-  /** Resolves with null when no file exists at `path`. */
+  /** Resolves with null when `path` is absent or a directory. */
   getFileInfo(path: string): Promise<FileInfo | null>;
-  /** Resolves with an empty list when the directory is absent. `''` is the document directory. */
-  listDirectory(path: string): Promise<DirectoryEntry[]>;
+  /** Resolves with entry names, and with none for an absent directory. `''` is the root. */
+  listDirectory(path: string): Promise<string[]>;
   /** Creates missing parents, and accepts an existing directory. */
   createDirectory(path: string): Promise<void>;
   /** Rejects when a file exists at `destinationPath` or its directory is absent. */

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { reconcileTake } from '@/takes/reconcileTake';
+import { omitRecord } from '@/takes/recordList';
 import { recoverLibrary } from '@/takes/recovery';
 import type { TakeRecord } from '@/takes/schema';
 import type { TakeContext } from '@/takes/TakeContext';
@@ -43,8 +44,9 @@ export function createLibraryStore({
   function publishRecords(): void {
     const { records, unreadableTakeIds } = context.repository.store.getState();
     const { takeId } = recordingStore.getState();
+    const activeRecord = takeId && context.repository.findRecord(takeId);
     store.setState({
-      records: takeId === null ? records : records.filter(({ take }) => take.id !== takeId),
+      records: activeRecord ? omitRecord(records, activeRecord) : records,
       unreadableCount: unreadableTakeIds.length,
     });
   }

@@ -4,6 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/services/KeyValueStore';
 
 import { parseStoredJson } from './parseStoredJson';
+import { getTakeTimestamp } from './paths';
+import { RecordIndex } from './RecordIndex';
+import { omitRecord, upsertRecords } from './recordList';
 import { takeRecordSchema, type TakeRecord } from './schema';
 import { getTakeIdFromKey, getTakeKey, isTakeKey } from './takeKey';
 
@@ -16,11 +19,6 @@ export interface TakesState {
 
 const BATCH_SIZE = 50;
 
-function compareNewestFirst({ take: left }: TakeRecord, { take: right }: TakeRecord): number {
-  if (left.createdAt === right.createdAt) return 0;
-  return left.createdAt < right.createdAt ? 1 : -1;
-}
-
 /** Stores one record per key. Memory changes only after the storage write has succeeded. */
 export class TakeRepository {
   readonly store = createStore<TakesState>(() => ({ records: [], unreadableTakeIds: [] }));
@@ -29,16 +27,30 @@ export class TakeRepository {
    * value is undefined for a take that is unreadable, deleted or not yet written.
    */
   private readonly recordsByTakeId = new Map<string, TakeRecord | undefined>();
+  private readonly indexes = {
+    byPath: new RecordIndex(({ files }) => files.flatMap((file) => file.localPath ?? [])),
+    bySize: new RecordIndex(({ files }) => files.map((file) => file.sizeBytes)),
+    byTimestamp: new RecordIndex(({ take }) => [getTakeTimestamp(take)]),
+  };
   private readonly writeMutex = new Mutex();
 
   constructor(private readonly keyValueStore: KeyValueStore) {}
 
-  listRecords(): readonly TakeRecord[] {
-    return this.store.getState().records;
-  }
-
   findRecord(takeId: string): TakeRecord | undefined {
     return this.recordsByTakeId.get(takeId);
+  }
+
+  findRecordsByFileSize(sizeBytes: number): TakeRecord[] {
+    return this.indexes.bySize.findRecords(sizeBytes);
+  }
+
+  /** `timestamp` is the `YYYYMMDD-hhmmss` part of a take's file names. */
+  findRecordsByTimestamp(timestamp: string): TakeRecord[] {
+    return this.indexes.byTimestamp.findRecords(timestamp);
+  }
+
+  isListedPath(localPath: string): boolean {
+    return this.indexes.byPath.findRecords(localPath).length > 0;
   }
 
   /** Covers unreadable and just-deleted takes too. Complete once `loadRecords` has resolved. */
@@ -56,11 +68,7 @@ export class TakeRepository {
 
   addRecord(record: TakeRecord): Promise<void> {
     this.recordsByTakeId.set(record.take.id, undefined);
-    return this.writeMutex.runExclusive(async () => {
-      await this.writeRecord(record);
-      this.recordsByTakeId.set(record.take.id, record);
-      this.store.setState({ records: [record, ...this.listRecords()].sort(compareNewestFirst) });
-    });
+    return this.writeMutex.runExclusive(() => this.writeRecord(record));
   }
 
   /** Applies `update` to the latest state of the record, so concurrent updates lose nothing. */
@@ -70,30 +78,35 @@ export class TakeRepository {
       if (!current) throw new Error(`No record exists for takeId ${takeId}`);
       const updated = update(current);
       await this.writeRecord(updated);
-      this.recordsByTakeId.set(takeId, updated);
-      this.store.setState({
-        records: this.listRecords().map((record) => (record === current ? updated : record)),
-      });
       return updated;
     });
   }
 
-  removeRecord({ take }: TakeRecord): Promise<void> {
+  removeRecord(record: TakeRecord): Promise<void> {
     return this.writeMutex.runExclusive(async () => {
-      await this.keyValueStore.removeItem(getTakeKey(take));
-      this.recordsByTakeId.set(take.id, undefined);
-      this.store.setState({
-        records: this.listRecords().filter((record) => record.take.id !== take.id),
-      });
+      await this.keyValueStore.removeItem(getTakeKey(record.take));
+      this.cacheRecord(record.take.id, undefined);
+      this.store.setState(({ records }) => ({ records: omitRecord(records, record) }));
     });
   }
 
   /** Validates first: an invalid record would be unreadable at the next launch. */
-  private writeRecord(record: TakeRecord): Promise<void> {
-    return this.keyValueStore.setItem(
+  private async writeRecord(record: TakeRecord): Promise<void> {
+    await this.keyValueStore.setItem(
       getTakeKey(record.take),
       JSON.stringify(takeRecordSchema.parse(record)),
     );
+    this.cacheRecord(record.take.id, record);
+    this.store.setState(({ records }) => ({ records: upsertRecords(records, [record]) }));
+  }
+
+  private cacheRecord(takeId: string, record: TakeRecord | undefined): void {
+    const previous = this.findRecord(takeId);
+    this.recordsByTakeId.set(takeId, record);
+    for (const index of Object.values(this.indexes)) {
+      if (previous) index.removeRecord(previous);
+      if (record) index.addRecord(record);
+    }
   }
 
   private async loadBatch(keys: string[]): Promise<TakeRecord[]> {
@@ -105,12 +118,12 @@ export class TakeRepository {
       if (this.isKnownTake(takeId)) return;
       const parsed = parseStoredJson(values[index] ?? '', takeRecordSchema);
       const record = parsed && getTakeKey(parsed.take) === key ? parsed : undefined;
-      this.recordsByTakeId.set(takeId, record);
+      this.cacheRecord(takeId, record);
       if (record) records.push(record);
       else unreadableTakeIds.push(takeId);
     });
     this.store.setState((state) => ({
-      records: [...state.records, ...records].sort(compareNewestFirst),
+      records: upsertRecords(state.records, records),
       unreadableTakeIds: [...state.unreadableTakeIds, ...unreadableTakeIds],
     }));
     return records;

@@ -35,7 +35,7 @@ function couldBeSameFile({ localPath, sizeBytes }: MediaFile, probe: MediaProbe)
 async function relinkFile(context: TakeContext, probe: MediaProbe): Promise<Adoption | null> {
   const { repository } = context;
   const candidates = repository
-    .listRecords()
+    .findRecordsByFileSize(probe.sizeBytes)
     .flatMap(({ files }) => files.filter((file) => couldBeSameFile(file, probe)));
   for (const file of candidates) {
     if (await findLocalUri(context, file)) continue;
@@ -52,17 +52,14 @@ async function appendToTake(
   { generateUuid, repository }: TakeContext,
   probe: MediaProbe,
 ): Promise<Adoption | null> {
-  const timestamp = parseMediaName(probe.localPath)?.timestamp;
+  const name = parseMediaName(probe.localPath);
+  if (!name) return null;
   const directoryPath = getParentPath(probe.localPath);
   const isSibling = ({ localPath }: MediaFile) =>
     localPath !== null && getParentPath(localPath) === directoryPath;
   const owner = repository
-    .listRecords()
-    .find(
-      ({ take, files }) =>
-        getTakeTimestamp(take) === timestamp &&
-        (take.directoryPath === directoryPath || files.some(isSibling)),
-    );
+    .findRecordsByTimestamp(name.timestamp)
+    .find(({ take, files }) => take.directoryPath === directoryPath || files.some(isSibling));
   if (!owner) return null;
 
   const file = createMediaFile(generateUuid(), owner.take, probe);
@@ -120,16 +117,10 @@ async function importAsTake(context: TakeContext, probe: MediaProbe): Promise<Ad
   return { takeId: id, isNewTake: true };
 }
 
-function isListed({ repository }: TakeContext, path: string): boolean {
-  return repository
-    .listRecords()
-    .some(({ files }) => files.some((file) => file.localPath === path));
-}
-
 /** Gives a record to a file. Resolves with null when the file is invalid or already has one. */
 export function adoptOrphan(context: TakeContext, path: string): Promise<Adoption | null> {
   return context.adoptionMutex.runExclusive(async () => {
-    if (isListed(context, path)) return null;
+    if (context.repository.isListedPath(path)) return null;
     const probe = await probeMedia(context, path);
     if (!probe) return null;
     return (

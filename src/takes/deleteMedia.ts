@@ -40,6 +40,7 @@ async function removeTake(context: TakeContext, record: TakeRecord): Promise<voi
   const { take } = record;
   // An unplayable recording has no entry in `files`, but still occupies storage.
   for (const path of listRecordingPaths(take)) {
+    if (repository.isListedPath(path)) continue;
     if (!(await probeMedia(context, path))) await fileStore.deleteFile(path);
   }
   await fileStore.deleteDirectory(getThumbnailDirectory(take.id));
@@ -58,12 +59,14 @@ export function deleteFromApp(context: TakeContext, selection: MediaSelection): 
     if (!record) return;
 
     const selectedFiles = listSelectedFiles(repository, selection);
-    for (const { localPath, thumbnailPath } of selectedFiles) {
+    for (const { localPath } of selectedFiles) {
       if (localPath) await fileStore.deleteFile(localPath);
-      if (thumbnailPath) await fileStore.deleteFile(thumbnailPath);
     }
     if (selectedFiles.length === record.files.length) return removeTake(context, record);
 
+    for (const { thumbnailPath } of selectedFiles) {
+      if (thumbnailPath) await fileStore.deleteFile(thumbnailPath);
+    }
     await repository.updateRecord(selection.takeId, (current) => ({
       ...current,
       files: current.files.filter((file) => !selectedFiles.some(({ id }) => id === file.id)),

@@ -10,35 +10,30 @@ function isKnownTakeDirectory({ repository }: TakeContext, path: string): boolea
   return !record || record.take.directoryPath === path;
 }
 
-async function listMediaPaths(context: TakeContext, directoryPath: string): Promise<string[]> {
+async function listUnlistedMedia(context: TakeContext, directoryPath: string): Promise<string[]> {
+  const { fileStore, repository } = context;
   const mediaPaths: string[] = [];
-  for (const { name, isDirectory } of await context.fileStore.listDirectory(directoryPath)) {
-    if (name.startsWith('.')) continue;
+  for (const name of await fileStore.listDirectory(directoryPath)) {
     const path = joinPath(directoryPath, name);
-    if (isDirectory) {
-      if (isKnownTakeDirectory(context, path)) continue;
-      mediaPaths.push(...(await listMediaPaths(context, path)));
-    } else if (getMediaType(path)) {
-      mediaPaths.push(path);
-    }
+    if (name.startsWith('.') || isKnownTakeDirectory(context, path)) continue;
+    if (repository.isListedPath(path)) continue;
+    const isDirectory = (await fileStore.getFileInfo(path)) === null;
+    if (isDirectory) mediaPaths.push(...(await listUnlistedMedia(context, path)));
+    else if (getMediaType(path)) mediaPaths.push(path);
   }
   return mediaPaths;
 }
 
 /**
  * Lists the media below `directoryPath` that no record refers to. It skips hidden entries and the
- * directories of known takes, so its cost does not grow with a healthy library. A take's own
+ * directories of known takes by name, so a healthy take costs no file system call. A take's own
  * directory is searched when it is passed as `directoryPath`.
  */
 export async function findOrphanedPaths(
   context: TakeContext,
   directoryPath: string,
 ): Promise<string[]> {
-  const orphanedPaths = new Set(await listMediaPaths(context, directoryPath));
-  for (const { files } of context.repository.listRecords()) {
-    if (orphanedPaths.size === 0) break;
-    for (const { localPath } of files) if (localPath) orphanedPaths.delete(localPath);
-  }
+  const paths = await listUnlistedMedia(context, directoryPath);
   // An original has a shorter name than its conversion or duplicate, and must be adopted first.
-  return [...orphanedPaths].sort((left, right) => left.length - right.length);
+  return paths.sort((left, right) => left.length - right.length);
 }

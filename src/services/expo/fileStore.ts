@@ -1,29 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 
-import type { DirectoryEntry, FileStore } from '../FileStore';
+import type { FileStore } from '../FileStore';
 import { deleteIfPresent } from './deleteIfPresent';
-
-/** `Paths.info` is synchronous, so a listing yields to the event loop after this many entries. */
-const LISTING_BATCH_SIZE = 200;
 
 // expo-file-system leaves characters such as `[` unencoded, and Android's URI parser rejects them.
 function appendPath(directoryUri: string, path: string): string {
   const encodedSegments = path.split('/').map(encodeURIComponent);
   return [directoryUri.replace(/\/$/, ''), ...encodedSegments].join('/');
-}
-
-// `Directory.list` parses a URL in JavaScript for each entry, which blocks a large library's launch.
-async function readEntries(directoryUri: string): Promise<DirectoryEntry[]> {
-  const entries: DirectoryEntry[] = [];
-  for (const name of await readDirectoryAsync(directoryUri)) {
-    const { isDirectory } = Paths.info(appendPath(directoryUri, name));
-    entries.push({ name, isDirectory: isDirectory === true });
-    if (entries.length % LISTING_BATCH_SIZE === 0) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-    }
-  }
-  return entries;
 }
 
 export function createFileStore(): FileStore {
@@ -38,7 +22,8 @@ export function createFileStore(): FileStore {
     },
     async listDirectory(path) {
       const directoryUri = getUri(path);
-      return new Directory(directoryUri).exists ? readEntries(directoryUri) : [];
+      // `Directory.list` blocks the JavaScript thread, and parses a URL for each entry.
+      return new Directory(directoryUri).exists ? readDirectoryAsync(directoryUri) : [];
     },
     async createDirectory(path) {
       new Directory(getUri(path)).create({ intermediates: true, idempotent: true });
