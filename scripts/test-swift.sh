@@ -35,5 +35,6 @@ check_own_references() {
 
 swiftc -parse -swift-version 5 "$package_directory"/*/*.swift
 swift format lint --strict --recursive "$package_directory"
-check_own_references
+# Foundation declares other names on macOS, where building the app checks every reference.
+if [[ $(uname) == Linux ]]; then check_own_references; fi
 swift test --package-path "$package_directory" --scratch-path build/swift
