@@ -4,6 +4,8 @@ import { useCallback, useLayoutEffect, useState } from 'react';
 
 import { createPlaybackStore, type PlaybackStore } from '@/stores/playbackStore';
 
+const FORWARD_BUFFER_SECONDS = 3;
+
 /** Creates the screen's timeline, which pauses when the screen loses focus. */
 export function usePlaybackStore(): PlaybackStore {
   const [playbackStore] = useState(createPlaybackStore);
@@ -15,6 +17,8 @@ function configurePlayer(player: VideoPlayer): void {
   // AirPlay would send the video over the network.
   player.allowsExternalPlayback = false;
   player.audioMixingMode = 'auto';
+  // Android's default is 50 s or 144 MB of the Java heap, which two players would exhaust.
+  player.bufferOptions = { preferredForwardBufferDuration: FORWARD_BUFFER_SECONDS };
 }
 
 /**

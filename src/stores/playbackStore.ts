@@ -13,7 +13,7 @@ const DRIFT_SEEK_THRESHOLD_MS = 400;
 const RATE_CORRECTION = 0.125;
 const END_TOLERANCE_MS = 100;
 /** A player also stops briefly for each seek. */
-const EXTERNAL_PAUSE_DELAY_MS = 300;
+const EXTERNAL_CHANGE_DELAY_MS = 300;
 
 interface PlaybackState {
   isPlaying: boolean;
@@ -55,14 +55,22 @@ export function createPlaybackStore() {
   }
 
   function pausePlayback(): void {
-    if (store.getState().isPlaying) applyState({ isPlaying: false });
+    if (!store.getState().isPlaying) return;
+    applyState({ isPlaying: false });
+    // The last time update is several frames old, and each player stops on a frame of its own.
+    const [primary, secondary] = players;
+    if (!primary) return;
+    const { currentTime } = primary;
+    store.setState({ positionMs: currentTime * 1000 });
+    if (secondary) secondary.currentTime = currentTime;
   }
 
   function togglePlayback(): void {
     const { isPlaying, positionMs } = store.getState();
+    if (isPlaying) return pausePlayback();
     const isAtEnd = players.some(({ duration }) => positionMs > duration * 1000 - END_TOLERANCE_MS);
-    if (!isPlaying && isAtEnd) seekTo(0);
-    applyState({ isPlaying: !isPlaying });
+    if (isAtEnd) seekTo(0);
+    applyState({ isPlaying: true });
   }
 
   /** Suspends playback, and tunes the players for frequent seeks. */
@@ -84,9 +92,16 @@ export function createPlaybackStore() {
     if (secondary.playbackRate !== rate) secondary.playbackRate = rate;
   }
 
+  /** The system pauses a player for a call or in the background, and a headset can start one. */
+  function followExternalChange(player: VideoPlayer): void {
+    const { isPlaying, isScrubbing } = store.getState();
+    if (!isScrubbing && player.status !== 'loading' && player.playing !== isPlaying)
+      togglePlayback();
+  }
+
   /** `player` has loaded its video. Call the returned function before the player is released. */
   function attachPlayer(player: VideoPlayer): () => void {
-    let pauseTimeout: ReturnType<typeof setTimeout> | undefined;
+    let changeTimeout: ReturnType<typeof setTimeout> | undefined;
     const subscriptions = [
       player.addListener('timeUpdate', ({ currentTime }) => {
         if (player !== players[0] || !isAdvancing() || !player.playing) return;
@@ -96,13 +111,10 @@ export function createPlaybackStore() {
       player.addListener('playToEnd', () => {
         if (isAdvancing()) applyState({ isPlaying: false, positionMs: player.duration * 1000 });
       }),
-      // The system pauses a player for a call, for unplugged headphones and in the background.
-      player.addListener('playingChange', () => {
-        clearTimeout(pauseTimeout);
-        if (!isAdvancing()) return;
-        pauseTimeout = setTimeout(() => {
-          if (isAdvancing() && !player.playing && player.status !== 'loading') pausePlayback();
-        }, EXTERNAL_PAUSE_DELAY_MS);
+      player.addListener('playingChange', ({ isPlaying }) => {
+        clearTimeout(changeTimeout);
+        if (isPlaying === isAdvancing()) return;
+        changeTimeout = setTimeout(() => followExternalChange(player), EXTERNAL_CHANGE_DELAY_MS);
       }),
     ];
     players = [...players, player];
@@ -111,7 +123,7 @@ export function createPlaybackStore() {
     applyState();
 
     return () => {
-      clearTimeout(pauseTimeout);
+      clearTimeout(changeTimeout);
       for (const subscription of subscriptions) subscription.remove();
       player.timeUpdateEventInterval = 0;
       players = players.filter((otherPlayer) => otherPlayer !== player);

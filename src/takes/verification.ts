@@ -4,7 +4,7 @@ import { findOriginalVideo, isOriginalVideo } from './takeRecord';
 export interface TakeVerification {
   /** Null unless the take has both original videos and a known frame rate. */
   sync: { isInSync: boolean; differenceMs: number } | null;
-  /** The higher of the original videos' counts. Null unless the engine counted each of them. */
+  /** The higher of the original videos' counts. Null instead of 0 unless each was counted. */
   droppedFrameCount: number | null;
 }
 
@@ -20,7 +20,9 @@ function measureSync(record: TakeRecord): TakeVerification['sync'] {
 
 function countDroppedFrames({ files }: TakeRecord): number | null {
   const counts = files.filter(isOriginalVideo).map((video) => video.droppedFrameCount);
-  return counts.length > 0 && counts.every((count) => count !== null) ? Math.max(...counts) : null;
+  const maxCount = Math.max(0, ...counts.filter((count) => count !== null));
+  const isEachCounted = counts.length > 0 && !counts.includes(null);
+  return maxCount > 0 || isEachCounted ? maxCount : null;
 }
 
 /** Reads only what was measured on the files, never the take's status. */

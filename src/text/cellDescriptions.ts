@@ -1,6 +1,6 @@
 import { type GalleryCell, listCellFiles } from '@/takes/galleryCells';
 
-import { formatDayAndTime } from './dates';
+import type { DateFormatter } from './dates';
 import { describeLength, getFileTitle } from './mediaDescriptions';
 
 export type CellTag = 'Failed' | 'Partial' | 'LOG' | 'Rec.709';
@@ -22,10 +22,10 @@ export function describeCellLength(cell: GalleryCell): string | null {
 }
 
 /** The accessible name of a cell. */
-export function describeCell(cell: GalleryCell, now: Date): string {
+export function describeCell(cell: GalleryCell, dateFormatter: DateFormatter): string {
   const { record, file } = cell;
   const subject = file ? getFileTitle(file) : 'Take';
-  const date = formatDayAndTime(record.take.createdAt, now);
+  const date = dateFormatter.formatDayAndTime(record.take.createdAt);
   return [subject, date, describeCellLength(cell), ...listCellTags(cell)]
     .filter(Boolean)
     .join(', ');

@@ -38,10 +38,15 @@ function describeMeasurements(record: TakeRecord): TakeFinding | null {
 }
 
 function describeAbsentOutput(record: TakeRecord): TakeFinding | null {
+  const { status, durationMs } = record.take;
   const absentKinds = OUTPUT_KINDS.filter((kind) => listVideos(record, kind).length === 0);
-  if (absentKinds.length !== 1) return null;
+  if (absentKinds.length === 0) return null;
+  if (absentKinds.length > 1) {
+    const hasRecordedNothing = status === 'failed' && durationMs === 0;
+    return hasRecordedNothing ? { severity: 'error', text: 'Neither video could be saved.' } : null;
+  }
   // A complete take had both videos, so the user deleted this one.
-  const severity = record.take.status === 'complete' ? 'info' : 'warning';
+  const severity = status === 'complete' ? 'info' : 'warning';
   return { severity, text: `This take has no ${absentKinds[0]} video.` };
 }
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useForegroundDate } from '@/hooks/useForegroundDate';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { type GalleryCell, getCellId } from '@/takes/galleryCells';
 
 import { GridCell } from './GridCell';
@@ -24,7 +24,7 @@ function assignColumnSpan(itemLayout: { span?: number }, cell: GalleryCell) {
 
 export function GalleryGrid({ cells, layout, selectedIds, onToggle }: GalleryGridProps) {
   const { bottom } = useSafeAreaInsets();
-  const now = useForegroundDate();
+  const dateFormatter = useDateFormatter();
 
   return (
     <FlashList
@@ -39,7 +39,7 @@ export function GalleryGrid({ cells, layout, selectedIds, onToggle }: GalleryGri
           record={item.record}
           file={item.file}
           tileHeight={layout.tileHeight}
-          now={now}
+          dateFormatter={dateFormatter}
           isSelected={selectedIds?.has(getCellId(item))}
           onToggle={onToggle}
         />

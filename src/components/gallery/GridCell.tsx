@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useHaptics } from '@/hooks/useHaptics';
 import { findCoverFile, type GalleryCell, getCellId } from '@/takes/galleryCells';
 import { describeCell, describeCellLength, listCellTags } from '@/text/cellDescriptions';
-import { formatCompactDate, formatDay } from '@/text/dates';
+import type { DateFormatter } from '@/text/dates';
 import { colors, radii, spacing } from '@/theme';
 import { OUTPUT_KINDS } from '@modules/capture-engine/contract';
 
@@ -27,7 +27,7 @@ const TAG_VARIANTS = {
 
 interface GridCellProps extends GalleryCell {
   tileHeight: number;
-  now: Date;
+  dateFormatter: DateFormatter;
   /** Undefined outside multi-select. */
   isSelected: boolean | undefined;
   onToggle: (cellId: string) => void;
@@ -37,7 +37,7 @@ export const GridCell = memo(function GridCell({
   record,
   file,
   tileHeight,
-  now,
+  dateFormatter,
   isSelected,
   onToggle,
 }: GridCellProps) {
@@ -61,7 +61,7 @@ export const GridCell = memo(function GridCell({
   return (
     <Pressable
       role={isSelecting ? 'checkbox' : 'link'}
-      aria-label={describeCell(cell, now)}
+      aria-label={describeCell(cell, dateFormatter)}
       aria-checked={isSelected}
       onPress={isSelecting ? toggleCell : openCell}
       onLongPress={toggleCell}
@@ -91,7 +91,7 @@ export const GridCell = memo(function GridCell({
       </View>
       <View style={styles.caption}>
         <Text variant="footnote" numberOfLines={1} adjustsFontSizeToFit style={styles.date}>
-          {file ? formatDay(createdAt, now) : formatCompactDate(createdAt, now)}
+          {file ? dateFormatter.formatDay(createdAt) : dateFormatter.formatCompactDate(createdAt)}
         </Text>
         {!file &&
           covers.map(({ outputKind }) => (

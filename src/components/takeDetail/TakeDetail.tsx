@@ -1,15 +1,15 @@
+import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useFileCopies } from '@/hooks/useFileCopies';
-import { useForegroundDate } from '@/hooks/useForegroundDate';
 import { usePlaybackStore } from '@/hooks/usePlayback';
 import { useStores } from '@/hooks/useStores';
 import { countPhotos, listStills } from '@/takes/fileLists';
 import type { MediaFile, TakeRecord } from '@/takes/schema';
 import { getInitialVideoChoice, resolveVideoChoice } from '@/takes/videoChoice';
-import { formatDayAndTime } from '@/text/dates';
 import { createTakeDeletionPrompt, type DeletionPrompt } from '@/text/deletionPrompts';
 import { summarizeTake } from '@/text/takeMetadata';
 import { spacing } from '@/theme';
@@ -23,7 +23,7 @@ import { TakeLayout } from './TakeLayout';
 import { TakePlayer } from './TakePlayer';
 import { VideoSwitches } from './VideoSwitches';
 import { DeletionSheet } from '../deletion/DeletionSheet';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { navigateBack, ScreenHeader } from '../ui/ScreenHeader';
 import { SectionLabel } from '../ui/SectionLabel';
 
 interface TakeDetailProps {
@@ -34,17 +34,18 @@ interface TakeDetailProps {
 
 export function TakeDetail({ record, initialFileId }: TakeDetailProps) {
   const { mediaActionStore } = useStores();
-  const now = useForegroundDate();
+  const dateFormatter = useDateFormatter();
   const playbackStore = usePlaybackStore();
   const copiesByFileId = useFileCopies(record);
   const stills = listStills(record);
   const [requestedChoice, setRequestedChoice] = useState(() =>
     getInitialVideoChoice(record.files.find(({ id }) => id === initialFileId)),
   );
-  const [openedStillIndex, setOpenedStillIndex] = useState(() => {
+  const [initialStillIndex] = useState(() => {
     const index = stills.findIndex(({ id }) => id === initialFileId);
     return index >= 0 ? index : null;
   });
+  const [openedStillIndex, setOpenedStillIndex] = useState(initialStillIndex);
   const [isFullScreenRequested, setIsFullScreenRequested] = useState(false);
   const [deletionPrompt, setDeletionPrompt] = useState<DeletionPrompt | null>(null);
 
@@ -61,6 +62,11 @@ export function TakeDetail({ record, initialFileId }: TakeDetailProps) {
     setOpenedStillIndex(index);
   }
 
+  function closeViewer() {
+    if (initialStillIndex === null) setOpenedStillIndex(null);
+    else navigateBack();
+  }
+
   function shareVideo(video: MediaFile) {
     playbackStore.pausePlayback();
     void mediaActionStore.shareFile(video);
@@ -73,12 +79,14 @@ export function TakeDetail({ record, initialFileId }: TakeDetailProps) {
 
   return (
     <>
+      {/* From iOS 26, the back swipe starts anywhere by default, and would take over scrubbing. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View aria-hidden={isViewerOpen} collapsable={false} style={styles.screen}>
         <TakeLayout
           isFullScreen={isFullScreen}
           header={
             <ScreenHeader
-              title={formatDayAndTime(record.take.createdAt, now)}
+              title={dateFormatter.formatDayAndTime(record.take.createdAt)}
               subtitle={summarizeTake(record)}
             />
           }
@@ -122,7 +130,7 @@ export function TakeDetail({ record, initialFileId }: TakeDetailProps) {
           stills={stills}
           copiesByFileId={copiesByFileId}
           initialIndex={openedStillIndex}
-          onClose={() => setOpenedStillIndex(null)}
+          onClose={closeViewer}
         />
       )}
       <DeletionSheet prompt={deletionPrompt} onClose={() => setDeletionPrompt(null)} />

@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAttachedPlayer } from '@/hooks/usePlayback';
 import type { PlaybackStore } from '@/stores/playbackStore';
@@ -10,17 +10,23 @@ export function VideoPane({ playbackStore, uri }: { playbackStore: PlaybackStore
   const { player, hasFailed } = useAttachedPlayer(playbackStore, uri);
   if (hasFailed) return <FileMessage reason="unreadable" isCompact />;
   return (
-    <VideoView
-      player={player}
-      nativeControls={false}
-      allowsVideoFrameAnalysis={false}
-      // An imported video can have any aspect ratio.
-      contentFit="contain"
-      // Android does not clip its default SurfaceView to the pane's rounded corners.
-      surfaceType="textureView"
-      style={styles.video}
-    />
+    <View aria-hidden style={styles.pane}>
+      <VideoView
+        player={player}
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        // An imported video can have any aspect ratio.
+        contentFit="contain"
+        // Android does not clip its default SurfaceView to the pane's rounded corners.
+        surfaceType="textureView"
+        style={styles.video}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });
+const styles = StyleSheet.create({
+  // On Android, a touched VideoView dispatches each touch again with wrong coordinates.
+  pane: { flex: 1, pointerEvents: 'none' },
+  video: { width: '100%', height: '100%' },
+});
