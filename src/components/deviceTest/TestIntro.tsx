@@ -61,7 +61,7 @@ export function TestIntro({ target: { catalog, setup }, onStart }: TestIntroProp
         <Banner
           icon={Hourglass}
           title="A take is converting"
-          message="That slows the phone down, so test once it’s done."
+          message="That slows the phone. Test once it’s done."
         />
       ) : (
         <RowGroup>

@@ -7,15 +7,17 @@ import { sizes, spacing } from '@/theme';
 
 type TestLayoutProps = PropsWithChildren<{ summary: ReactNode; actions: ReactNode }>;
 
-/** Puts the summary above the details, or beside them when sideways. The actions stay in view. */
+const SINGLE_COLUMN_MIN_HEIGHT = 600;
+
+/** Puts the summary above the details, or beside them in a short window. The actions stay in view. */
 export function TestLayout({ summary, actions, children }: TestLayoutProps) {
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const isLandscape = width > height;
+  const hasTwoColumns = width > height && height < SINGLE_COLUMN_MIN_HEIGHT;
 
   return (
     <View style={styles.columns}>
-      {isLandscape && (
+      {hasTwoColumns && (
         <View style={styles.column}>
           <ScrollColumn>
             <View style={styles.content}>{summary}</View>
@@ -25,7 +27,7 @@ export function TestLayout({ summary, actions, children }: TestLayoutProps) {
       <View style={styles.column}>
         <ScrollColumn>
           <View style={styles.content}>
-            {!isLandscape && summary}
+            {!hasTwoColumns && summary}
             {children}
           </View>
         </ScrollColumn>

@@ -63,10 +63,11 @@ export function TestResults({ report, onReset }: { report: TestReport; onReset: 
       }
       actions={
         <View style={styles.actions}>
-          <Button label="Test again" onPress={onReset} style={styles.action} />
+          <Button label="Test again" size="medium" onPress={onReset} style={styles.action} />
           <Button
             label="Share report"
             variant="light"
+            size="medium"
             onPress={shareReport}
             style={styles.action}
           />

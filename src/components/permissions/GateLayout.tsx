@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clampValue } from '@/capture/clamp';
 import { Screen, ScrollColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { spacing } from '@/theme';
+import { MAX_FONT_SCALE, spacing } from '@/theme';
 
 import { HeroPicture } from './HeroPicture';
 
@@ -19,7 +20,7 @@ interface GateLayoutProps {
 
 const COLUMN_MAX_WIDTH = 400;
 const PICTURE_MAX_WIDTH = 360;
-/** The height of everything that shares a column with the picture. */
+/** The height of everything that shares a column with the picture, at the default text size. */
 const RESERVED_HEIGHTS = { portrait: 460, landscape: 170 };
 /** A narrower column wraps the display-size title. */
 const DISPLAY_TITLE_MIN_WIDTH = 328;
@@ -30,6 +31,7 @@ export function GateLayout({ title, message, isDenied, permissionList, action }:
   const width = window.width - insets.left - insets.right - 2 * spacing.lg;
   const height = window.height - insets.top - insets.bottom;
   const orientation = window.width > window.height ? 'landscape' : 'portrait';
+  const fontScale = clampValue(window.fontScale, 1, MAX_FONT_SCALE);
   const columnWidth = orientation === 'portrait' ? width : (width - spacing.xl) / 2;
 
   useAnnouncement(isDenied ? `${title}. ${message}` : undefined);
@@ -38,13 +40,13 @@ export function GateLayout({ title, message, isDenied, permissionList, action }:
     <View style={[styles.introduction, orientation === 'landscape' && styles.column]}>
       <HeroPicture
         maxWidth={Math.min(columnWidth - spacing.xxl, PICTURE_MAX_WIDTH)}
-        maxHeight={height - RESERVED_HEIGHTS[orientation]}
+        maxHeight={height - RESERVED_HEIGHTS[orientation] * fontScale}
         isGray={isDenied}
       />
       <View style={styles.text}>
         <Text
           role="heading"
-          variant={columnWidth >= DISPLAY_TITLE_MIN_WIDTH ? 'display' : 'title'}
+          variant={columnWidth >= DISPLAY_TITLE_MIN_WIDTH * fontScale ? 'display' : 'title'}
           align="center"
         >
           {title}

@@ -16,11 +16,11 @@ import type { SectionProps } from './SectionProps';
 const NO_ACCESS_TEXT = 'Photos access is off';
 
 function describeSaveTarget(saveTarget: SaveTarget, library: PermissionStatus) {
-  if (saveTarget === 'both') return 'Each take is kept in the app folder and copied to Photos.';
+  if (saveTarget === 'both') return 'Takes go to both the app folder and Photos.';
   if (saveTarget === 'app') return undefined;
   return library.state === 'addOnly'
     ? 'Tallwide can add to Photos but not read it, so it keeps its own copy too.'
-    : 'Each take moves to Photos, and still plays in Gallery.';
+    : 'Takes move to Photos, and still play in Gallery.';
 }
 
 export function SavingSection({
