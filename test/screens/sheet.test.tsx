@@ -1,0 +1,65 @@
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { AppProvider } from '@/components/AppProvider';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetProvider } from '@/components/ui/SheetProvider';
+import { useBackHandler } from '@/hooks/useBackHandler';
+
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { pressAndroidBack } from '../support/systemEvents';
+
+/** Has its own Back handler, as Gallery does while cells are selected. */
+function SheetOwner() {
+  const [isOpen, setIsOpen] = useState(false);
+  useBackHandler(true, () => {});
+  return (
+    <SheetProvider>
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} title="Format" onClose={() => setIsOpen(false)} />
+    </SheetProvider>
+  );
+}
+
+function openSheet() {
+  const services = createFakeServices();
+  const wrapper = ({ children }) => <AppProvider services={services}>{children}</AppProvider>;
+  renderRouter({ index: SheetOwner }, { wrapper });
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+  return { services, title: screen.getByRole('heading', { name: 'Format' }) };
+}
+
+it('hides the screen behind it from a screen reader', () => {
+  openSheet();
+
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+it('moves the screen reader’s focus to its title once it has expanded', () => {
+  const { services, title } = openSheet();
+
+  fireEvent(title, 'change', 0);
+
+  expect(services.accessibility.focusedView.props.children).toBe('Format');
+});
+
+const DISMISSALS = [
+  ['a tap outside', () => fireEvent.press(screen.getByRole('button', { name: 'Close' }))],
+  Platform.select({
+    ios: [
+      'the escape gesture',
+      () => fireEvent(screen.getByLabelText('Format'), 'accessibilityEscape'),
+    ],
+    android: ['Back, ahead of the screen’s own handler', pressAndroidBack],
+  }),
+];
+
+it.each(DISMISSALS)('closes on %s', async (_, dismissSheet) => {
+  openSheet();
+
+  await dismissSheet();
+
+  expect(screen.queryByRole('heading', { name: 'Format' })).toBeNull();
+});
