@@ -28,7 +28,11 @@ module.exports = {
       ...sharedConfig,
       displayName: 'logic',
       testMatch: ['<rootDir>/**/*.test.{js,ts}'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/expo/'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/src/services/expo/',
+        '<rootDir>/test/release/',
+      ],
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
     },
     createPlatformProject('ios'),
