@@ -1,4 +1,5 @@
 import type { OutputPair } from '@/capture/outputPair';
+import { isWithinOneFrame } from '@/capture/sync';
 import {
   type CapturePlan,
   OUTPUT_KINDS,
@@ -72,7 +73,7 @@ export function listFailedChecks(measurement: Measurement, plan: CapturePlan): C
     vertical: hasPlannedSize(videoProbes, 'vertical'),
     horizontal: hasPlannedSize(videoProbes, 'horizontal'),
     droppedFrames: measurement.droppedFrameCount === 0,
-    sync: durationDifferenceMs !== null && durationDifferenceMs <= Math.ceil(1000 / plan.fps),
+    sync: durationDifferenceMs !== null && isWithinOneFrame(durationDifferenceMs, plan.fps),
     frameRate: fps !== null && fps >= plan.fps * MIN_FPS_RATIO,
     still: OUTPUT_KINDS.every((outputKind) => hasPlannedSize(stillSizes, outputKind)),
   };

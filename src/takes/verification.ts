@@ -1,3 +1,5 @@
+import { isWithinOneFrame } from '@/capture/sync';
+
 import type { TakeRecord } from './schema';
 import { findOriginalVideo, isOriginalVideo } from './takeRecord';
 
@@ -14,8 +16,7 @@ function measureSync(record: TakeRecord): TakeVerification['sync'] {
   const horizontalMs = findOriginalVideo(record, 'horizontal')?.durationMs;
   if (!fps || !verticalMs || !horizontalMs) return null;
   const differenceMs = Math.abs(verticalMs - horizontalMs);
-  // Durations are stored in whole milliseconds, so the frame duration rounds up.
-  return { isInSync: differenceMs <= Math.ceil(1000 / fps), differenceMs };
+  return { isInSync: isWithinOneFrame(differenceMs, fps), differenceMs };
 }
 
 function countDroppedFrames({ files }: TakeRecord): number | null {
