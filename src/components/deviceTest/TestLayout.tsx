@@ -1,19 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollColumn } from '@/components/ui/Screen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { sizes, spacing } from '@/theme';
 
 type TestLayoutProps = PropsWithChildren<{ summary: ReactNode; actions: ReactNode }>;
 
-const SINGLE_COLUMN_MIN_HEIGHT = 600;
-
 /** Puts the summary above the details, or beside them in a short window. The actions stay in view. */
 export function TestLayout({ summary, actions, children }: TestLayoutProps) {
-  const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const hasTwoColumns = width > height && height < SINGLE_COLUMN_MIN_HEIGHT;
+  const hasTwoColumns = useIsShortWindow();
 
   return (
     <View style={styles.columns}>

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { type ColorName, colors, radii, spacing } from '@/theme';
 
 import { Icon } from './Icon';
@@ -16,14 +17,15 @@ export interface StatusMessageProps {
 }
 
 export function StatusMessage({ title, message, icon, iconColor }: StatusMessageProps) {
+  const isCompact = useIsShortWindow();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       {icon ? (
-        <View style={styles.iconCircle}>
-          <Icon icon={icon} color={iconColor} size={32} />
+        <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+          <Icon icon={icon} color={iconColor} size={isCompact ? 24 : 32} />
         </View>
       ) : (
-        <Mark size={96} horizontalColor="borderStrong" />
+        <Mark size={isCompact ? 56 : 96} horizontalColor="borderStrong" />
       )}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
@@ -40,5 +42,7 @@ export function StatusMessage({ title, message, icon, iconColor }: StatusMessage
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.lg },
   iconCircle: { padding: 20, borderRadius: radii.pill, backgroundColor: colors.surface },
+  compactContainer: { gap: spacing.sm },
+  compactIconCircle: { padding: spacing.md },
   text: { maxWidth: 320, gap: spacing.sm },
 });
