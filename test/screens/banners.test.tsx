@@ -93,3 +93,40 @@ it('opens the system settings from a banner about missing access', async () => {
 
   expect(services.permissions.openSettingsCount).toBe(1);
 });
+
+describe('the banner about a take that did not reach Photos', () => {
+  async function recordWithLibraryState(state) {
+    const app = await renderApp();
+    app.services.permissions.setStatus('library', state);
+    await setAppState('active');
+    for (const name of ['Start recording', 'Stop recording']) {
+      await app.user.press(screen.getByRole('button', { name }));
+      await advanceTime(500);
+    }
+    return app;
+  }
+
+  it('requests access that was never requested', async () => {
+    const { services, user } = await recordWithLibraryState('undetermined');
+
+    await user.press(screen.getByRole('button', { name: 'Allow' }));
+
+    expect(services.permissions.getStatus('library').state).toBe('granted');
+  });
+
+  it('opens the system settings after a denial', async () => {
+    const { services, user } = await recordWithLibraryState('denied');
+
+    await user.press(screen.getByRole('button', { name: 'Settings' }));
+
+    expect(services.permissions.openSettingsCount).toBe(1);
+  });
+
+  it('closes once its action is taken', async () => {
+    const { user } = await recordWithLibraryState('undetermined');
+
+    await user.press(screen.getByRole('button', { name: 'Allow' }));
+
+    expect(screen.queryByText('Photos access is off.')).toBeNull();
+  });
+});

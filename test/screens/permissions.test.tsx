@@ -1,6 +1,7 @@
+import { readdirSync } from 'node:fs';
+
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { readdirSync } from 'node:fs';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { renderApp } from '../support/renderApp';

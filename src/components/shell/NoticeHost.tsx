@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { useCurrentNotice } from '@/hooks/useCurrentNotice';
@@ -22,9 +23,33 @@ const NOTICE_ICONS: Record<Notice['kind'], { icon: LucideIcon; iconColor: ColorN
   error: { icon: CircleAlert, iconColor: 'danger' },
 };
 
+function NoticeBanner({ notice }: { notice: Notice }) {
+  const { noticeStore, permissionStore } = useStores();
+  const canRequestLibrary = useStore(permissionStore, ({ library }) => library.canAskAgain);
+  // The iOS settings list Photos only for an app that has requested it.
+  const requestsLibrary = notice.action === 'requestLibraryAccess' && canRequestLibrary;
+
+  function runAction() {
+    noticeStore.dismissNotice(notice);
+    if (requestsLibrary) void permissionStore.requestPermission('library');
+    else void permissionStore.openSystemSettings();
+  }
+
+  return (
+    <Banner
+      {...NOTICE_ICONS[notice.kind]}
+      title={notice.title}
+      message={notice.message}
+      action={
+        notice.action && { label: requestsLibrary ? 'Allow' : 'Settings', onPress: runAction }
+      }
+      onDismiss={() => noticeStore.dismissNotice(notice)}
+    />
+  );
+}
+
 /** Shows the first queued notice above every screen and sheet. */
 export function NoticeHost() {
-  const { noticeStore, permissionStore } = useStores();
   const notice = useCurrentNotice();
   const { top, left, right } = useSafeAreaInsets();
 
@@ -40,15 +65,7 @@ export function NoticeHost() {
           exiting={FadeOutUp.duration(timings.fast.duration)}
           style={styles.banner}
         >
-          <Banner
-            {...NOTICE_ICONS[notice.kind]}
-            title={notice.title}
-            message={notice.message}
-            action={
-              notice.action && { label: 'Settings', onPress: permissionStore.openSystemSettings }
-            }
-            onDismiss={() => noticeStore.dismissNotice(notice)}
-          />
+          <NoticeBanner notice={notice} />
         </Animated.View>
       )}
     </View>

@@ -4,5 +4,6 @@ export interface Notice {
   kind: 'info' | 'success' | 'savedLocally' | 'warning' | 'error';
   title: string;
   message: string;
-  action?: 'openSystemSettings';
+  /** `requestLibraryAccess` opens the system settings once the system no longer prompts. */
+  action?: 'openSystemSettings' | 'requestLibraryAccess';
 }

@@ -20,7 +20,7 @@ function describeSaveFailure(outcomes: SaveOutcome[]): Pick<Notice, 'message' | 
   const countFiles = (failure: SaveOutcome) =>
     formatCount(outcomes.filter((outcome) => outcome === failure).length, 'file');
   if (outcomes.includes('accessDenied'))
-    return { message: 'Photos access is off.', action: 'openSystemSettings' };
+    return { message: 'Photos access is off.', action: 'requestLibraryAccess' };
   if (outcomes.includes('storageTooLow'))
     return { message: 'There isn’t room for a copy in Photos.' };
   if (outcomes.includes('failed'))
