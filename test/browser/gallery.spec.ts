@@ -1,0 +1,74 @@
+import { demuxVideo, expect, expectNoAxeViolations, openApp, recordTake, test } from './support';
+import {
+  chooseOption,
+  getVideo,
+  openGallery,
+  pressButton,
+  pressSheetButton,
+  selectCells,
+} from './support/gallery';
+
+test('acceptance 10: Horizontal shows the empty state, then only horizontal files', async ({
+  page,
+}) => {
+  await openGallery(page, 0);
+  await chooseOption(page, 'Horizontal');
+  await expect(page.getByText('No recordings yet')).toBeVisible();
+
+  await pressButton(page, 'Open Camera');
+  await recordTake(page);
+  await pressButton(page, 'Open gallery');
+  await chooseOption(page, 'Horizontal');
+
+  await expect(page.getByRole('link')).toHaveAccessibleName(/^Horizontal video/);
+  await expect(page.getByRole('link').locator('img')).toHaveJSProperty('naturalWidth', 800);
+});
+
+test('a take survives a reload', async ({ page }) => {
+  await openApp(page);
+  await recordTake(page, 1000);
+
+  await openApp(page, {}, '/gallery');
+
+  await page.getByRole('link').click();
+  const { durationMs } = await demuxVideo(getVideo(page, 'Vertical video'));
+  expect(durationMs).toBeGreaterThanOrEqual(1000);
+});
+
+test('the grid mounts only nearby cells of 5,000 takes, and reaches the oldest', async ({
+  page,
+}) => {
+  await openGallery(page, 5000);
+  await expect(page.getByText('5,000 takes')).toBeVisible();
+  const oldestDay = await page.evaluate(() => {
+    const [createdAt] = [...fakeServices.storage.entries.values()]
+      .map((json) => JSON.parse(json).take?.createdAt)
+      .sort();
+    return new Date(createdAt).toLocaleDateString('en-US', { dateStyle: 'medium' });
+  });
+  await page.getByRole('link').first().hover();
+
+  // The list's height is an estimate that each scroll corrects.
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(page.getByRole('link', { name: oldestDay })).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  expect(await page.getByRole('link').count()).toBeLessThan(40);
+});
+
+test('Gallery, multi-select and the empty state pass axe', async ({ page }) => {
+  await openGallery(page, 2);
+  await expect(page.getByRole('link')).toHaveCount(2);
+  await expectNoAxeViolations(page);
+
+  await selectCells(page, [0, 1]);
+  await expectNoAxeViolations(page);
+
+  await pressButton(page, 'Delete');
+  await expectNoAxeViolations(page);
+
+  await pressSheetButton(page, 'Delete 2 takes');
+  await expect(page.getByText('No recordings yet')).toBeVisible();
+  await expectNoAxeViolations(page);
+});
