@@ -16,9 +16,10 @@ export function listCellTags(cell: GalleryCell): CellTag[] {
   return tags;
 }
 
-/** Null for a still. */
-export function describeCellLength(cell: GalleryCell): string | null {
-  return cell.file?.kind === 'photo' ? null : describeLength(listCellFiles(cell));
+/** The length or, for a still, the aspect ratio. */
+export function describeCellBadge(cell: GalleryCell): string {
+  if (cell.file?.kind !== 'photo') return describeLength(listCellFiles(cell));
+  return cell.file.outputKind === 'vertical' ? '9:16' : '16:9';
 }
 
 /** The accessible name of a cell. */
@@ -26,7 +27,6 @@ export function describeCell(cell: GalleryCell, dateFormatter: DateFormatter): s
   const { record, file } = cell;
   const subject = file ? getFileTitle(file) : 'Take';
   const date = dateFormatter.formatDayAndTime(record.take.createdAt);
-  return [subject, date, describeCellLength(cell), ...listCellTags(cell)]
-    .filter(Boolean)
-    .join(', ');
+  const length = file?.kind !== 'photo' && describeLength(listCellFiles(cell));
+  return [subject, date, length, ...listCellTags(cell)].filter(Boolean).join(', ');
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHaptics } from '@/hooks/useHaptics';
 import { findCoverFile, type GalleryCell, getCellId } from '@/takes/galleryCells';
-import { describeCell, describeCellLength, listCellTags } from '@/text/cellDescriptions';
+import { describeCell, describeCellBadge, listCellTags } from '@/text/cellDescriptions';
 import type { DateFormatter } from '@/text/dates';
 import { colors, radii, spacing } from '@/theme';
 import { OUTPUT_KINDS } from '@modules/capture-engine/contract';
@@ -46,7 +46,6 @@ export const GridCell = memo(function GridCell({
   const { id: takeId, createdAt } = record.take;
   const isSelecting = isSelected !== undefined;
   const covers = file ? [file] : OUTPUT_KINDS.flatMap((kind) => findCoverFile(record, kind) ?? []);
-  const length = describeCellLength(cell);
 
   function toggleCell() {
     haptics.playFeedback('selection');
@@ -79,9 +78,7 @@ export const GridCell = memo(function GridCell({
             <Badge key={tag} label={tag} variant={TAG_VARIANTS[tag]} />
           ))}
         </View>
-        {length !== null && (
-          <Badge label={length} outputKind={file?.outputKind} style={styles.length} />
-        )}
+        <Badge label={describeCellBadge(cell)} outputKind={file?.outputKind} style={styles.badge} />
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOutline]} />}
         {isSelecting && (
           <View style={[styles.checkbox, isSelected && styles.checked]}>
@@ -123,7 +120,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.xs,
   },
-  length: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
+  badge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   selectedOutline: { borderWidth: 2, borderColor: colors.accent, borderRadius: radii.card },
   checkbox: {
     position: 'absolute',

@@ -10,6 +10,8 @@ import { Text } from '../ui/Text';
 
 const ACTION_LABELS = { export: 'Saving to Photos', delete: 'Deleting' };
 
+export const BUSY_REASON = 'Wait for the current action to finish';
+
 interface TaskProgressProps {
   label: string;
   detail: string;

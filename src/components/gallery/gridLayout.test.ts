@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeGridLayout, getColumnSpan } from './gridLayout';
 import { buildRecord, buildStill, buildVideo } from '../../../test/support/recordBuilders';

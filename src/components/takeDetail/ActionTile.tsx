@@ -20,7 +20,8 @@ export function ActionTile({ icon, label, color, disabledReason, ...props }: Act
     <Pressable
       disabled={disabledReason !== undefined}
       accessibilityHint={disabledReason}
-      style={styles.tile}
+      // With large text, a label of one word would break inside it.
+      style={[styles.tile, label.includes(' ') && styles.shrinkable]}
       {...props}
     >
       <Icon icon={icon} color={color} />
@@ -34,14 +35,14 @@ export function ActionTile({ icon, label, color, disabledReason, ...props }: Act
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     minHeight: 68,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  shrinkable: { flexShrink: 1 },
   label: { fontSize: 12, lineHeight: 16 },
 });

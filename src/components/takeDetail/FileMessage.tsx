@@ -26,7 +26,7 @@ const MESSAGES = {
   noAccess: {
     icon: Lock,
     title: 'No Photos access',
-    message: 'This file is in Photos. Allow access to open it here.',
+    message: 'This file is only in Photos. Allow access in Settings to open it here.',
   },
   unreadable: {
     icon: TriangleAlert,
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
+    maxHeight: 400,
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

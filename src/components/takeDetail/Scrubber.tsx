@@ -12,7 +12,7 @@ import { useStore } from 'zustand';
 import { clampValue } from '@/capture/clamp';
 import { type PlaybackStore, POSITION_INTERVAL_MS } from '@/stores/playbackStore';
 import { formatDuration } from '@/text/formatters';
-import { colors, radii, sizes, timings } from '@/theme';
+import { colors, radii, sizes, spacing, timings } from '@/theme';
 
 const THUMB_SIZE = 14;
 const DRAG_THRESHOLD = 4;
@@ -90,7 +90,12 @@ export function Scrubber({ playbackStore, durationMs }: ScrubberProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, justifyContent: 'center', height: sizes.touchTarget },
+  target: {
+    flex: 1,
+    justifyContent: 'center',
+    height: sizes.touchTarget,
+    marginHorizontal: spacing.xs,
+  },
   track: {
     height: 4,
     marginHorizontal: THUMB_SIZE / 2,

@@ -6,15 +6,20 @@ import type { FileCopies } from '@/takes/fileCopies';
 import type { MediaFile } from '@/takes/schema';
 import { getFileTitle } from '@/text/mediaDescriptions';
 import { spacing, timings } from '@/theme';
+import type { PixelSize } from '@modules/capture-engine/contract';
 
 import { FileMessage } from './FileMessage';
+import { ZoomView } from './ZoomView';
 
 interface StillPageProps {
   still: MediaFile;
   location: FileCopies['location'] | undefined;
+  pageSize: PixelSize;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
 }
 
-export function StillPage({ still, location }: StillPageProps) {
+export function StillPage({ still, location, ...zoomProps }: StillPageProps) {
   const [failedUri, setFailedUri] = useState<string>();
   if (!location) return null;
   if (location.state !== 'available' || location.uri === failedUri) {
@@ -25,20 +30,28 @@ export function StillPage({ still, location }: StillPageProps) {
     );
   }
   return (
-    <Image
-      accessible
-      accessibilityLabel={getFileTitle(still)}
-      source={location.uri}
-      contentFit="contain"
-      cachePolicy="none"
-      transition={timings.fast}
-      onError={() => setFailedUri(location.uri)}
-      style={styles.image}
-    />
+    <ZoomView stillSize={{ width: still.width, height: still.height }} {...zoomProps}>
+      <Image
+        accessible
+        accessibilityLabel={getFileTitle(still)}
+        source={location.uri}
+        contentFit="contain"
+        allowDownscaling={!zoomProps.isZoomed}
+        cachePolicy="none"
+        transition={timings.fast}
+        onError={() => setFailedUri(location.uri)}
+        style={styles.image}
+      />
+    </ZoomView>
   );
 }
 
 const styles = StyleSheet.create({
   image: { flex: 1 },
-  message: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.lg },
+  message: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
 });

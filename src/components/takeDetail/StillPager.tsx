@@ -19,16 +19,19 @@ interface StillPagerProps {
 export function StillPager({
   stills,
   copiesByFileId,
-  pageSize: { width, height },
+  pageSize,
   initialIndex,
   onIndexChange,
 }: StillPagerProps) {
   const [initialScrollIndex] = useState(initialIndex);
+  const [zoomedStillId, setZoomedStillId] = useState<string | null>(null);
+  const { width } = pageSize;
   return (
     <FlatList
       horizontal
       pagingEnabled
       focusable
+      scrollEnabled={zoomedStillId === null}
       showsHorizontalScrollIndicator={false}
       data={stills}
       initialScrollIndex={initialScrollIndex}
@@ -38,8 +41,14 @@ export function StillPager({
       getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
       onScroll={({ nativeEvent }) => onIndexChange(Math.round(nativeEvent.contentOffset.x / width))}
       renderItem={({ item }) => (
-        <View style={{ width, height }}>
-          <StillPage still={item} location={copiesByFileId[item.id]?.location} />
+        <View style={pageSize}>
+          <StillPage
+            still={item}
+            location={copiesByFileId[item.id]?.location}
+            pageSize={pageSize}
+            isZoomed={item.id === zoomedStillId}
+            onZoomChange={(isZoomed) => setZoomedStillId(isZoomed ? item.id : null)}
+          />
         </View>
       )}
     />

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -20,6 +20,7 @@ import type { PixelSize } from '@modules/capture-engine/contract';
 
 import { StillPager } from './StillPager';
 import { DeletionSheet } from '../deletion/DeletionSheet';
+import { BUSY_REASON } from '../gallery/TaskProgress';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -45,6 +46,7 @@ export function StillViewer({
 }: StillViewerProps) {
   const { mediaActionStore } = useStores();
   const { bottom } = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
   const isBusy = useStore(mediaActionStore, (state) => state.runningAction !== null);
   const [pageSize, setPageSize] = useState<PixelSize>();
   const [pageIndex, setPageIndex] = useState(initialIndex);
@@ -55,6 +57,31 @@ export function StillViewer({
   const still = stills[index];
   if (!still) return null;
 
+  function measurePage({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setPageSize({ width: layout.width, height: layout.height });
+  }
+
+  // In landscape the header holds the footer's contents, which leaves the height to the still.
+  const isLandscape = windowSize.width > windowSize.height;
+  const sizeText = `${formatSize(still)} · ${formatBytes(still.sizeBytes)}`;
+  const shareButton = (
+    <IconButton
+      icon={Share}
+      label="Share photo"
+      onPress={() => mediaActionStore.shareFile(still)}
+    />
+  );
+  const deleteButton = (
+    <IconButton
+      icon={Trash}
+      label="Delete photo"
+      color="danger"
+      disabled={isBusy}
+      accessibilityHint={isBusy ? BUSY_REASON : undefined}
+      onPress={() => setDeletionPrompt(createCellDeletionPrompt([{ record, file: still }]))}
+    />
+  );
+
   return (
     <Animated.View
       entering={ENTRANCE}
@@ -64,10 +91,18 @@ export function StillViewer({
       <Screen>
         <ScreenHeader
           title={describeStillPosition(stills, index)}
-          subtitle={summarizeStill(still)}
+          subtitle={isLandscape ? `${summarizeStill(still)} · ${sizeText}` : summarizeStill(still)}
           onBack={onClose}
+          trailing={
+            isLandscape && (
+              <>
+                {shareButton}
+                {deleteButton}
+              </>
+            )
+          }
         />
-        <View onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)} style={styles.pages}>
+        <View onLayout={measurePage} style={styles.pages}>
           {pageSize && (
             <StillPager
               key={`${pageSize.width}/${stills.length}`}
@@ -79,28 +114,20 @@ export function StillViewer({
             />
           )}
         </View>
-        <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>
-          <IconButton
-            icon={Share}
-            label="Share photo"
-            onPress={() => mediaActionStore.shareFile(still)}
-          />
-          <View accessible style={styles.fileInfo}>
-            <Text variant="mono" align="center">
-              {formatSize(still)} · {formatBytes(still.sizeBytes)}
-            </Text>
-            <Text variant="footnote" color="textSecondary" align="center">
-              {describeCopies(copiesByFileId[still.id])}
-            </Text>
+        {!isLandscape && (
+          <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+            {shareButton}
+            <View accessible style={styles.fileInfo}>
+              <Text variant="mono" align="center">
+                {sizeText}
+              </Text>
+              <Text variant="footnote" color="textSecondary" align="center">
+                {describeCopies(copiesByFileId[still.id])}
+              </Text>
+            </View>
+            {deleteButton}
           </View>
-          <IconButton
-            icon={Trash}
-            label="Delete photo"
-            color="danger"
-            disabled={isBusy}
-            onPress={() => setDeletionPrompt(createCellDeletionPrompt([{ record, file: still }]))}
-          />
-        </View>
+        )}
       </Screen>
       <DeletionSheet prompt={deletionPrompt} onClose={() => setDeletionPrompt(null)} />
     </Animated.View>

@@ -14,7 +14,7 @@ import { listConvertibleVideos } from '@/takes/takeRecord';
 import { getFileTitle } from '@/text/mediaDescriptions';
 
 import { ActionTile } from './ActionTile';
-import { MediaActionProgress, TaskProgress } from '../gallery/TaskProgress';
+import { BUSY_REASON, MediaActionProgress, TaskProgress } from '../gallery/TaskProgress';
 import { Card } from '../ui/Card';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 
@@ -40,7 +40,7 @@ export function TakeActions({
   const isBusy = useStore(mediaActionStore, (state) => state.runningAction !== null);
   const [isChoosingVideo, setIsChoosingVideo] = useState(false);
   const isConverting = conversionFraction !== undefined;
-  const busyReason = isBusy ? 'Wait for the current action to finish' : undefined;
+  const busyReason = isBusy ? BUSY_REASON : undefined;
   const isSaved = record.files.every(
     (file) => copiesByFileId[file.id]?.hasLibraryCopy ?? file.photoLibraryId !== null,
   );

@@ -80,7 +80,12 @@ export function TakeDetail({ record, initialFileId }: TakeDetailProps) {
   return (
     <>
       {/* From iOS 26, the back swipe starts anywhere by default, and would take over scrubbing. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen
+        options={{
+          fullScreenGestureEnabled: false,
+          gestureEnabled: !isFullScreen && !isViewerOpen,
+        }}
+      />
       <View aria-hidden={isViewerOpen} collapsable={false} style={styles.screen}>
         <TakeLayout
           isFullScreen={isFullScreen}

@@ -25,6 +25,7 @@ interface TakePlayerProps {
 export function TakePlayer({ playableVideos, onToggleFullScreen, ...stageProps }: TakePlayerProps) {
   const { playbackStore, isFullScreen } = stageProps;
   const { bottom } = useSafeAreaInsets();
+  const isPlayable = playableVideos.length > 0;
   const [hidesFloatingControls, setHidesFloatingControls] = useState(false);
   if (hidesFloatingControls && !isFullScreen) setHidesFloatingControls(false);
 
@@ -35,10 +36,16 @@ export function TakePlayer({ playableVideos, onToggleFullScreen, ...stageProps }
 
   return (
     <>
-      <View style={[styles.stage, !isFullScreen && styles.stageMargin]}>
+      <View
+        style={[
+          styles.stage,
+          !isFullScreen && styles.stageMargin,
+          !isPlayable && styles.messageMargin,
+        ]}
+      >
         <VideoStage {...stageProps} onPressVideo={handleVideoPress} />
       </View>
-      {playableVideos.length > 0 && !hidesFloatingControls && (
+      {isPlayable && !hidesFloatingControls && (
         <View
           style={[
             styles.bar,
@@ -61,6 +68,7 @@ export function TakePlayer({ playableVideos, onToggleFullScreen, ...stageProps }
 const styles = StyleSheet.create({
   stage: { flex: 1 },
   stageMargin: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  messageMargin: { marginBottom: spacing.md },
   bar: {
     alignSelf: 'center',
     width: '100%',
@@ -70,6 +78,8 @@ const styles = StyleSheet.create({
   floatingBar: { position: 'absolute', paddingHorizontal: spacing.md },
   floatingControls: {
     paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.pill,
     backgroundColor: colors.overlay,
   },
