@@ -78,7 +78,11 @@ export const GridCell = memo(function GridCell({
             <Badge key={tag} label={tag} variant={TAG_VARIANTS[tag]} />
           ))}
         </View>
-        <Badge label={describeCellBadge(cell)} outputKind={file?.outputKind} style={styles.badge} />
+        <Badge
+          label={describeCellBadge(cell)}
+          outputKind={file?.kind === 'photo' ? undefined : file?.outputKind}
+          style={styles.badge}
+        />
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOutline]} />}
         {isSelecting && (
           <View style={[styles.checkbox, isSelected && styles.checked]}>

@@ -20,8 +20,7 @@ export function ActionTile({ icon, label, color, disabledReason, ...props }: Act
     <Pressable
       disabled={disabledReason !== undefined}
       accessibilityHint={disabledReason}
-      // With large text, a label of one word would break inside it.
-      style={[styles.tile, label.includes(' ') && styles.shrinkable]}
+      style={styles.tile}
       {...props}
     >
       <Icon icon={icon} color={color} />
@@ -39,10 +38,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: 68,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  shrinkable: { flexShrink: 1 },
   label: { fontSize: 12, lineHeight: 16 },
 });

@@ -119,4 +119,4 @@ export function TakeActions({
   );
 }
 
-const styles = StyleSheet.create({ tiles: { flexDirection: 'row', gap: 6 } });
+const styles = StyleSheet.create({ tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 } });
