@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { hasAccess } from '@/services/Permissions';
 import { deleteFromApp, deleteLibraryCopies } from '@/takes/deleteMedia';
 import { requireFileUri } from '@/takes/locateFile';
+import { adoptUnlistedFiles } from '@/takes/reconcileTake';
 import { copyToLibrary, type SaveOutcome } from '@/takes/saveToLibrary';
 import type { MediaFile } from '@/takes/schema';
 import { listSelectedFiles, type MediaSelection } from '@/takes/selection';
@@ -56,6 +57,8 @@ export function createMediaActionStore({
 
     const outcomes: SaveOutcome[] = [];
     for (const selection of selections) {
+      // Finds files that were renamed in Files. After a failure, the copy reports them as missing.
+      await adoptUnlistedFiles(context, selection.takeId).catch(() => undefined);
       outcomes.push(...(await copyToLibrary(context, selection)));
       advanceProgress();
     }

@@ -6,7 +6,7 @@ import { patchTake } from './takeRecord';
 import { createMissingThumbnails } from './thumbnails';
 
 /** Resolves with the ids of the takes that received a file. Tries every file before it rejects. */
-function adoptUnlistedFiles(context: TakeContext, takeId: string): Promise<string[]> {
+export function adoptUnlistedFiles(context: TakeContext, takeId: string): Promise<string[]> {
   const { repository } = context;
   return context.runExclusive(takeId, async () => {
     const take = repository.findRecord(takeId)?.take;
