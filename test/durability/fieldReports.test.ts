@@ -1,0 +1,316 @@
+import { locateFile } from '@/takes/locateFile';
+import { formatBytes, formatDuration } from '@/text/formatters';
+
+import { listFileStates } from './support/listFileStates';
+import { flushWork } from '../support/fakeClock';
+import {
+  getRecord,
+  launchStores,
+  listNotices,
+  listRecords,
+  recordTake,
+  relaunchStores,
+  startTake,
+  stopTake,
+} from '../support/launchStores';
+import { rejectNextCall, suspendCalls } from '../support/serviceCalls';
+import { listLocalNames, listStoredRecords } from '../support/storedData';
+
+// Each block names the GitHub issue in which another camera app or library showed the fault.
+
+const listMessages = (app) => listNotices(app).map(({ message }) => message);
+
+async function launchWithInterruptedTake(stopReason) {
+  const app = await launchStores();
+  await startTake(app);
+  await app.services.captureEngine.simulateStop(stopReason);
+  await flushWork();
+  return app;
+}
+
+describe('five taps on Record while the start is pending (Apparence-io/CamerAwesome#585)', () => {
+  async function launchWithFiveTaps() {
+    const app = await launchStores();
+    const releaseStart = suspendCalls(app.services.captureEngine, 'startRecording');
+    const startRecording = jest.spyOn(app.services.captureEngine, 'startRecording');
+    for (let tapIndex = 0; tapIndex < 5; tapIndex++) {
+      void app.triggerStore.toggleRecording();
+      await flushWork();
+    }
+    await releaseStart();
+    return { app, startRecording };
+  }
+
+  it('call the engine once', async () => {
+    const { startRecording } = await launchWithFiveTaps();
+
+    expect(startRecording).toHaveBeenCalledTimes(1);
+  });
+
+  it('leave one take, which is recording', async () => {
+    const { app } = await launchWithFiveTaps();
+
+    expect(listStoredRecords(app)).toMatchObject([{ take: { status: 'recording' } }]);
+  });
+});
+
+describe('a stop before the first frame (afollestad/material-camera#151)', () => {
+  async function launchWithImmediateStop() {
+    const app = await launchStores();
+    await startTake(app, 0);
+    await stopTake(app);
+    return app;
+  }
+
+  it('shows a notice', async () => {
+    expect(listMessages(await launchWithImmediateStop())).toEqual([
+      'You stopped before the first frame.',
+    ]);
+  });
+
+  it('leaves no empty take', async () => {
+    expect(listStoredRecords(await launchWithImmediateStop())).toEqual([]);
+  });
+
+  it('does not affect the next take', async () => {
+    const { take } = await recordTake(await launchWithImmediateStop());
+
+    expect(take.status).toBe('complete');
+  });
+});
+
+describe('revoked microphone access (GrapheneOS/Camera#448)', () => {
+  it('is named when a take should start', async () => {
+    const app = await launchStores();
+    app.services.permissions.setStatus('microphone', 'denied');
+
+    await app.recorder.startRecording();
+
+    expect(listNotices(app)).toMatchObject([
+      { message: 'Microphone access is off.', action: 'openSystemSettings' },
+    ]);
+  });
+
+  it('is named when it ends a take', async () => {
+    expect(listMessages(await launchWithInterruptedTake('microphoneLost'))).toEqual([
+      'Tallwide lost access to the microphone. Your take is saved.',
+    ]);
+  });
+
+  it('costs no footage when the system kills the app for it', async () => {
+    const firstLaunch = await launchStores();
+    await startTake(firstLaunch);
+
+    const app = await relaunchStores(firstLaunch, { permissions: 'microphone-denied' });
+
+    expect(await listFileStates(app)).toEqual([['available', 'available']]);
+  });
+});
+
+describe('storage that fills during a take (GrapheneOS/Camera#287)', () => {
+  async function launchWithFilledStorage() {
+    const app = await launchStores({ freeBytes: 500_000_000, settings: { saveTarget: 'app' } });
+    const probeVideo = jest.spyOn(app.services.mediaProcessor, 'probeVideo');
+    await startTake(app, 60_000);
+    return { app, probeVideo };
+  }
+
+  it('leaves a complete take', async () => {
+    const { app } = await launchWithFilledStorage();
+
+    expect(listRecords(app)).toMatchObject([
+      { take: { status: 'complete', stopReason: 'lowStorage' } },
+    ]);
+  });
+
+  it('is explained', async () => {
+    const { app } = await launchWithFilledStorage();
+
+    expect(listMessages(app)).toContain('Storage was almost full. Your take is saved.');
+  });
+
+  it('finalizes each file once, also when the user taps Stop', async () => {
+    const { app, probeVideo } = await launchWithFilledStorage();
+
+    await stopTake(app);
+
+    expect(probeVideo).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('a relaunch with another document directory (expo/expo#4261)', () => {
+  it('plays every file from the new directory', async () => {
+    const firstLaunch = await launchStores({ documentDirectory: 'file:///old/Documents/' });
+    await recordTake(firstLaunch);
+
+    const app = await relaunchStores(firstLaunch, { documentDirectory: 'file:///new/Documents/' });
+
+    const location = { state: 'available', uri: expect.stringContaining('file:///new/') };
+    const locations = getRecord(app).files.map((file) => locateFile(app.services, file));
+    expect(await Promise.all(locations)).toEqual([location, location]);
+  });
+
+  it('finds no absolute path in any record', async () => {
+    const app = await launchStores({ settings: { logEnabled: true, autoConvertRec709: true } });
+    await startTake(app);
+    await app.recorder.takePhoto();
+
+    await stopTake(app);
+
+    expect(JSON.stringify(listStoredRecords(app))).not.toContain('Documents');
+  });
+});
+
+describe('a library that rejects only the vertical file (react-native-cameraroll#186)', () => {
+  async function launchWithRejectedVertical() {
+    const app = await launchStores({ settings: { saveTarget: 'photos' } });
+    rejectNextCall(app.services.photoLibrary, 'createAsset');
+    await recordTake(app);
+    return app;
+  }
+
+  it('leaves that file in the app folder', async () => {
+    expect(listLocalNames(await launchWithRejectedVertical())).toEqual(['vertical.mov']);
+  });
+
+  it('is reported in a banner', async () => {
+    expect(listMessages(await launchWithRejectedVertical())).toEqual([
+      'Photos didn’t accept 1 file. Try Save to Photos again.',
+    ]);
+  });
+
+  it('holds each video once after a retry', async () => {
+    const app = await launchWithRejectedVertical();
+
+    await app.mediaActionStore.exportToLibrary([{ takeId: getRecord(app).take.id }]);
+
+    const widths = [...app.services.storage.assets.values()].map(({ media }) => media.width);
+    expect(widths).toEqual([3024, 2268]);
+  });
+});
+
+describe('a truncated file whose thumbnail fails (mirsadm/motioncam#42)', () => {
+  /** The broken take's horizontal file is unplayable, and its vertical file has no thumbnail. */
+  async function launchWithBrokenTake() {
+    const app = await launchStores({ settings: { saveTarget: 'app' } });
+    const healthyRecord = await recordTake(app);
+    app.services.setFault('one-file-invalid');
+    rejectNextCall(app.services.mediaProcessor, 'createThumbnail');
+    const brokenId = (await recordTake(app)).take.id;
+    return { app: await relaunchStores(app, { freeBytes: 0 }), healthyRecord, brokenId };
+  }
+
+  it('hides neither its own take nor another', async () => {
+    const { app, healthyRecord } = await launchWithBrokenTake();
+
+    expect(listRecords(app)).toMatchObject([{ files: [{ thumbnailPath: null }] }, healthyRecord]);
+  });
+
+  it('is deleted with its take while full storage rejects every write', async () => {
+    const { app, healthyRecord, brokenId } = await launchWithBrokenTake();
+    jest.spyOn(app.services.keyValueStore, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+    await app.mediaActionStore.deleteMedia([{ takeId: brokenId }], 'keep');
+
+    expect(listStoredRecords(app)).toEqual([healthyRecord]);
+    expect(listLocalNames(app)).toEqual(['horizontal.mov', 'vertical.mov']);
+  });
+});
+
+describe('another app that takes the camera (anonfaded/FadCam#121)', () => {
+  it('leaves a complete take that is saved to the library', async () => {
+    const savedFile = { photoLibraryId: expect.any(String) };
+
+    expect(getRecord(await launchWithInterruptedTake('cameraDisconnected'))).toMatchObject({
+      take: { status: 'complete', stopReason: 'cameraDisconnected' },
+      files: [savedFile, savedFile],
+    });
+  });
+
+  it('is named as the reason', async () => {
+    expect(listMessages(await launchWithInterruptedTake('cameraDisconnected'))).toEqual([
+      'Another app took the camera. Your take is saved.',
+    ]);
+  });
+});
+
+describe('a file above 4 GiB and one hour (anonfaded/FadCam#262)', () => {
+  async function launchWithLongTake() {
+    const app = await launchStores({ settings: { logEnabled: true, saveTarget: 'app' } });
+    await startTake(app);
+    const releaseFinalization = suspendCalls(app.services.fileStore, 'getFileInfo');
+    await stopTake(app);
+    const { storage } = app.services;
+    for (const [path, file] of storage.files) {
+      const media = { ...file.media, durationMs: 3_725_000 };
+      storage.writeFile(path, { ...file, sizeBytes: 15_000_000_001, media });
+    }
+    await releaseFinalization();
+    return relaunchStores(app);
+  }
+
+  it('keeps and shows its size', async () => {
+    const [{ sizeBytes }] = getRecord(await launchWithLongTake()).files;
+
+    expect([sizeBytes, formatBytes(sizeBytes)]).toEqual([15_000_000_001, '15 GB']);
+  });
+
+  it('shows its duration with hours', async () => {
+    const { take } = getRecord(await launchWithLongTake());
+
+    expect(formatDuration(take.durationMs)).toBe('1:02:05');
+  });
+
+  it('converts with progress from 0 to 1, even when the engine overshoots', async () => {
+    const app = await launchWithLongTake();
+    const takeId = getRecord(app).take.id;
+    const fractions = [];
+    jest
+      .spyOn(app.services.mediaProcessor, 'convertToRec709')
+      .mockImplementation(async (_request, _lut, onProgress) => {
+        for (const fraction of [-0.4, 1.7]) {
+          onProgress(fraction);
+          fractions.push(app.conversionStore.getState().progressByTakeId[takeId]);
+        }
+      });
+
+    await app.conversionStore.convertTake(takeId);
+
+    expect(fractions).toEqual([0, 0.5, 0.5, 1]);
+  });
+});
+
+// Camera's own lock needs the screen, and is tested in test/screens/keepAwake.test.tsx.
+describe('no touches during a long conversion (react-native-vision-camera#1177)', () => {
+  async function launchWithRunningConversion() {
+    const app = await launchStores({ settings: { logEnabled: true, autoConvertRec709: true } });
+    app.services.mediaProcessor.suspendConversion();
+    await recordTake(app);
+    return app;
+  }
+
+  function failConversion({ services }) {
+    services.setFault('conversion-error');
+    services.mediaProcessor.resumeConversion();
+  }
+
+  it('leave the screen awake', async () => {
+    const app = await launchWithRunningConversion();
+
+    expect([...app.services.display.keepAwakeTags]).toEqual(['conversion']);
+  });
+
+  it.each([
+    ['succeeds', (app) => app.services.mediaProcessor.resumeConversion()],
+    ['fails', failConversion],
+    ['is cancelled', (app) => app.conversionStore.cancelConversion(getRecord(app).take.id)],
+    ['gives way to a take', startTake],
+  ])('let the screen sleep once the conversion %s', async (_description, endConversion) => {
+    const app = await launchWithRunningConversion();
+
+    await endConversion(app);
+    await flushWork();
+
+    expect([...app.services.display.keepAwakeTags]).toEqual([]);
+  });
+});
