@@ -11,13 +11,14 @@ import type { FakeServices } from './fakes/createFakeServices';
 declare global {
   /** For browser tests and the developer console. */
   var fakeServices: FakeServices;
+  /** The benchmark sets this, to start measuring after the sample takes have been generated. */
+  var onServicesCreated: (() => Promise<void>) | undefined;
 }
 
 async function launchApp(): Promise<void> {
   const services = await createBrowserServices(parseScenario(window.location.search));
   globalThis.fakeServices = services;
-  // The benchmark measures from this mark, which excludes the generation of sample takes.
-  performance.mark('app-render-start');
+  await globalThis.onServicesCreated?.();
   registerRootComponent(() => <AppRoot services={services} />);
 }
 

@@ -44,6 +44,7 @@ export interface FakeServices extends Services {
   photoLibrary: FakePhotoLibrary;
   shareSheet: FakeShareSheet;
   storage: FakeStorage;
+  renderer: MediaRenderer;
   setFault(fault: Fault | null): void;
   /** Kills this launch's engine and returns new services on the same device and storage. */
   relaunchApp(options?: FakeOptions): FakeServices;
@@ -79,6 +80,7 @@ export function createFakeServices(options: FakeOptions = {}): FakeServices {
     shareSheet: new FakeShareSheet(fileStore),
     generateUuid: () => storage.generateUuid(),
     storage,
+    renderer,
     setFault(nextFault) {
       phone.fault = nextFault;
     },
