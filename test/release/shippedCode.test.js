@@ -61,6 +61,10 @@ describe.each(['ios', 'android'])('%s', (platform) => {
     expect(bundledPackageNames).not.toContainEqual(expect.stringMatching(ONLINE_CLIENT_PATTERN));
   });
 
+  it('bundles no icon font', () => {
+    expect(bundledPackageNames).not.toContain('@expo-google-fonts/material-symbols');
+  });
+
   it('links the capture engine', () => {
     expect(nativeLibraryNames).toContain('capture-engine');
   });
