@@ -53,7 +53,7 @@ describe('starting', () => {
     await app.recorder.startRecording();
 
     expect(listNotices(app)).toMatchObject([
-      { message: 'Storage is almost full. Recording needs 500 MB free.' },
+      { message: 'Storage is almost full. Recording needs 500\u00A0MB free.' },
     ]);
   });
 

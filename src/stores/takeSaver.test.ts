@@ -139,7 +139,7 @@ describe('the banner', () => {
   it.each([
     [
       { permissions: 'library-denied' },
-      { message: 'Photos access is off.', action: 'openSystemSettings' },
+      { message: 'Photos access is off.', action: 'requestLibraryAccess' },
     ],
     [
       { fault: 'library-save-error' },

@@ -20,7 +20,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   ERR_STILL_FAILED: 'Your video isn’t affected.',
   ERR_CONVERSION_FAILED: 'Your original is safe. Keep Tallwide open and try again.',
   ERR_CONVERSION_CANCELLED: 'The conversion was stopped. Your original is safe.',
-  storageTooLowToRecord: `Storage is almost full. Recording needs ${START_THRESHOLD_BYTES / 1e6} MB free.`,
+  storageTooLowToRecord: `Storage is almost full. Recording needs ${START_THRESHOLD_BYTES / 1e6}\u00A0MB free.`,
   storageTooLowToCopy: 'There isn’t room for another copy. Free up some storage.',
   missing: 'The file is no longer on this phone.',
   inCloud: 'The file is only in iCloud. Download it in Photos first.',
