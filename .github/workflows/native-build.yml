@@ -41,7 +41,7 @@ jobs:
           "$ANDROID_HOME/cmdline-tools/latest/bin/apkanalyzer" manifest permissions \
             android/app/build/outputs/apk/release/app-release.apk |
             grep -v '^app\.tallwide\.camera\.' | grep -oE '^[A-Za-z0-9_.]+' | sort -u |
-            diff - <(printf 'android.permission.%s\n' CAMERA READ_EXTERNAL_STORAGE RECORD_AUDIO WRITE_EXTERNAL_STORAGE)
+            diff - <(printf 'android.permission.%s\n' CAMERA READ_EXTERNAL_STORAGE RECORD_AUDIO WAKE_LOCK WRITE_EXTERNAL_STORAGE)
       - uses: actions/upload-artifact@v6
         with:
           name: tallwide-apk
