@@ -11,6 +11,10 @@ export function useCaptureSetup(): CaptureSetup | null {
   return useStore(useStores().setupStore, (state) => state.setup);
 }
 
+export function useHasTorch(): boolean {
+  return useCaptureSetup()?.format.sources.vertical.camera.hasTorch === true;
+}
+
 export function useIsDualLens(): boolean {
   return useCaptureSetup()?.settings.lastMode === 'dual';
 }

@@ -7,6 +7,8 @@ export const SAFE_ZONE_LABELS: Record<SafeZone, string> = {
 };
 
 const MAX_DISPLAYED_MINUTES = 999;
+// A drag formats the zoom on every frame, and `toLocaleString` creates a formatter per call.
+const ZOOM_FORMAT = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
 
 /** Rounds down, so that the text never promises more time than there is. */
 export function formatTimeLeft(secondsLeft: number): { amount: string; unit: string } {
@@ -17,7 +19,7 @@ export function formatTimeLeft(secondsLeft: number): { amount: string; unit: str
 }
 
 export function formatZoom(zoomFactor: number): string {
-  return `${zoomFactor.toLocaleString(undefined, { maximumFractionDigits: 1 })}×`;
+  return `${ZOOM_FORMAT.format(zoomFactor)}×`;
 }
 
 export function formatExposureBias(biasEv: number): string {

@@ -37,7 +37,7 @@ export function FormatPicker({ isOpen, onClose }: { isOpen: boolean; onClose: ()
       isOpen={isOpen}
       onClose={onClose}
       title={TITLES[setup.format.lens]}
-      subtitle={`The real size of each file. You’re holding the phone ${orientationText}.`}
+      subtitle={`The real size of each file. Your phone is ${orientationText}.`}
     >
       <View role="radiogroup" aria-label="Formats" style={styles.list}>
         {device.catalog[setup.format.lens].map((format) => (

@@ -3,7 +3,7 @@ import { useCaptureSetup, useIsDualLensUnsupported, useIsTakeActive } from '@/ho
 import { useStores } from '@/hooks/useStores';
 import { MODE_LABELS } from '@/text/labels';
 
-export function ModeSwitch({ isAbbreviated = false }: { isAbbreviated?: boolean }) {
+export function ModeSwitch({ isAbbreviated }: { isAbbreviated: boolean }) {
   const { setupStore } = useStores();
   const setup = useCaptureSetup();
   const isTakeActive = useIsTakeActive();

@@ -1,9 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsTakeActive } from '@/hooks/useCameraState';
 import { type CameraStatus, useCameraStatus } from '@/hooks/useCameraStatus';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -35,6 +37,7 @@ export function RecordButton() {
   const status = useCameraStatus();
   const isTakeActive = useIsTakeActive();
   const disabledReason = DISABLED_REASONS[status];
+  useAnnouncement(useStore(triggerStore, (state) => state.countdownSecondsLeft?.toString()));
 
   function toggleRecording() {
     haptics.playFeedback('impact');

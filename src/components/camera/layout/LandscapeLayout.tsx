@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useIsDualLens, useIsTakeActive } from '@/hooks/useCameraState';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { GAP, RAIL_GAP, READOUT_STRIP_HEIGHT } from './cameraLayout';
 import { LandscapeTopBar } from './LandscapeTopBar';
@@ -19,7 +19,7 @@ import { LargeTimer } from '../status/Timer';
 import { ZoomColumn } from '../zoom/ZoomColumn';
 
 export function LandscapeLayout(props: LayoutProps) {
-  const { previewSizes, hasLargeTimer } = props.layout;
+  const { previewSizes, hasLargeTimer, hasReadoutStrip } = props.layout;
   const isDualLens = useIsDualLens();
   return (
     <View style={styles.screen}>
@@ -33,7 +33,11 @@ export function LandscapeLayout(props: LayoutProps) {
             <Preview outputKind="horizontal" size={previewSizes.horizontal} />
           </PreviewArea>
         </View>
-        <Readouts variant="strip" style={styles.readouts} />
+        {hasReadoutStrip ? (
+          <Readouts variant="strip" style={styles.readoutStrip} />
+        ) : (
+          <Readouts variant="row" style={styles.readoutCard} />
+        )}
       </View>
       <ControlRail />
     </View>
@@ -60,7 +64,8 @@ const styles = StyleSheet.create({
   main: { flex: 1 },
   center: { flex: 1, justifyContent: 'space-evenly' },
   previews: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP },
-  readouts: { height: READOUT_STRIP_HEIGHT },
+  readoutStrip: { height: READOUT_STRIP_HEIGHT },
+  readoutCard: { marginTop: GAP, paddingVertical: spacing.xs },
   rail: { alignItems: 'center', justifyContent: 'space-between' },
   captureButtons: { flex: 1, maxHeight: 280, alignItems: 'center', justifyContent: 'space-evenly' },
   slot: { height: sizes.touchTarget },

@@ -17,17 +17,17 @@ import { Tools } from '../tools/Tools';
 
 /** Collapsed tools expand over the format and the mode, so that they never cover a preview. */
 export function LandscapeTopBar({ layout, onOpenFormats, onOpenGuides }: LayoutProps) {
-  const { areToolsCollapsed, hasLargeTimer, isTopBarAbbreviated } = layout;
+  const { areToolsCollapsed, hasLargeTimer, isFormatAbbreviated, isModeNoteAbbreviated } = layout;
   const [isExpansionRequested, setIsExpansionRequested] = useState(false);
   const isExpanded = areToolsCollapsed && isExpansionRequested;
   const showsTimer = useIsTakeActive() && !hasLargeTimer;
 
   return (
     <View style={styles.bar}>
-      {!isExpanded && <FormatChip isAbbreviated={isTopBarAbbreviated} onPress={onOpenFormats} />}
+      {!isExpanded && <FormatChip isAbbreviated={isFormatAbbreviated} onPress={onOpenFormats} />}
       <View style={styles.center}>
         {showsTimer && <CompactTimer />}
-        {!showsTimer && !isExpanded && <ModeSwitch isAbbreviated={isTopBarAbbreviated} />}
+        {!showsTimer && !isExpanded && <ModeSwitch isAbbreviated={isModeNoteAbbreviated} />}
       </View>
       {(!areToolsCollapsed || isExpanded) && <Tools variant="bar" onOpenGuides={onOpenGuides} />}
       {areToolsCollapsed && (

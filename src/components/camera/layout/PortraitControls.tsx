@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsTakeActive } from '@/hooks/useCameraState';
 import { sizes, spacing } from '@/theme';
 
-import { PORTRAIT_CONTROLS_HEIGHT } from './cameraLayout';
+import { type CameraLayout, PORTRAIT_CONTROLS_HEIGHT } from './cameraLayout';
 import { LastTakeButton } from '../controls/LastTakeButton';
 import { ModeSwitch } from '../controls/ModeSwitch';
 import { PauseButton } from '../controls/PauseButton';
@@ -12,12 +12,17 @@ import { ShutterButton } from '../controls/ShutterButton';
 import { SwitchCameraButton } from '../controls/SwitchCameraButton';
 import { CompactTimer } from '../status/Timer';
 
-export function PortraitControls({ hasLargeTimer }: { hasLargeTimer: boolean }) {
+export function PortraitControls({ layout }: { layout: CameraLayout }) {
+  const { hasLargeTimer, isModeNoteAbbreviated } = layout;
   const isTakeActive = useIsTakeActive();
   return (
     <View style={styles.controls}>
       <View style={styles.modeRow}>
-        {isTakeActive && !hasLargeTimer ? <CompactTimer /> : <ModeSwitch />}
+        {isTakeActive && !hasLargeTimer ? (
+          <CompactTimer />
+        ) : (
+          <ModeSwitch isAbbreviated={isModeNoteAbbreviated} />
+        )}
       </View>
       <View style={styles.buttonRow}>
         <View style={styles.slot}>

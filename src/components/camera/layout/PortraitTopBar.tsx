@@ -10,7 +10,7 @@ export function PortraitTopBar({ layout, onOpenFormats }: Omit<LayoutProps, 'onO
   return (
     <View style={styles.bar}>
       <View style={styles.format}>
-        <FormatChip isAbbreviated={layout.isTopBarAbbreviated} onPress={onOpenFormats} />
+        <FormatChip isAbbreviated={layout.isFormatAbbreviated} onPress={onOpenFormats} />
       </View>
       {layout.canSwitchLayout && <LayoutButton />}
       <GalleryButton />

@@ -38,7 +38,7 @@ export function SideBySideLayout({ layout, onOpenFormats, onOpenGuides }: Layout
       </PreviewArea>
       <Readouts variant="row" style={styles.readouts} />
       <Tools variant="row" onOpenGuides={onOpenGuides} />
-      <PortraitControls hasLargeTimer={layout.hasLargeTimer} />
+      <PortraitControls layout={layout} />
     </>
   );
 }

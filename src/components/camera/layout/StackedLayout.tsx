@@ -29,7 +29,7 @@ export function StackedLayout({ layout, onOpenFormats, onOpenGuides }: LayoutPro
         </View>
         <Preview outputKind="horizontal" size={horizontal} />
       </PreviewArea>
-      <PortraitControls hasLargeTimer={layout.hasLargeTimer} />
+      <PortraitControls layout={layout} />
     </>
   );
 }

@@ -25,6 +25,7 @@ function computeLayout(windowSize, overrides = {}) {
     hasZoomColumn: false,
     hasLogBadge: false,
     hasModeNote: false,
+    hasTorch: true,
     ...overrides,
   });
 }
@@ -36,6 +37,7 @@ const inputArbitrary = fc.record({
   hasZoomColumn: fc.boolean(),
   hasLogBadge: fc.boolean(),
   hasModeNote: fc.boolean(),
+  hasTorch: fc.boolean(),
 });
 
 it('keeps the previews at 9:16 and 16:9', () => {
@@ -95,8 +97,35 @@ it.each([
   expect(computeLayout(windowSize, { fontScale }).areToolsCollapsed).toBe(expected);
 });
 
-it('abbreviates the top bar when the LOG badge and large text would overflow it', () => {
+it('abbreviates the format when the LOG badge and large text would overflow the top bar', () => {
   const layout = computeLayout('393×852', { hasLogBadge: true, fontScale: 1.3 });
 
-  expect(layout.isTopBarAbbreviated).toBe(true);
+  expect(layout.isFormatAbbreviated).toBe(true);
+});
+
+it('abbreviates the format before the dual-lens note', () => {
+  expect(computeLayout('640×360', { hasModeNote: true })).toMatchObject({
+    isFormatAbbreviated: true,
+    isModeNoteAbbreviated: false,
+  });
+});
+
+it('abbreviates the dual-lens note on a narrow upright screen with large text', () => {
+  const layout = computeLayout('360×640', { hasModeNote: true, fontScale: 1.3 });
+
+  expect(layout.isModeNoteAbbreviated).toBe(true);
+});
+
+it('keeps three tools in a bar that is too narrow for four', () => {
+  const layout = computeLayout('852×393', { hasModeNote: true, hasTorch: false });
+
+  expect(layout.areToolsCollapsed).toBe(false);
+});
+
+it.each([
+  ['852×393', 1, true],
+  ['852×393', 1.3, false],
+  ['667×375', 1, false],
+])('at %s with fontScale %d has hasReadoutStrip %s', (windowSize, fontScale, expected) => {
+  expect(computeLayout(windowSize, { fontScale }).hasReadoutStrip).toBe(expected);
 });

@@ -16,6 +16,7 @@ export interface LayoutInput {
   hasZoomColumn: boolean;
   hasLogBadge: boolean;
   hasModeNote: boolean;
+  hasTorch: boolean;
 }
 
 export interface CameraLayout {
@@ -24,8 +25,10 @@ export interface CameraLayout {
   hasLargeTimer: boolean;
   canSwitchLayout: boolean;
   areToolsCollapsed: boolean;
-  /** Shortens the texts of the top bar. */
-  isTopBarAbbreviated: boolean;
+  /** Puts the readouts on one line of text instead of on a card. */
+  hasReadoutStrip: boolean;
+  isFormatAbbreviated: boolean;
+  isModeNoteAbbreviated: boolean;
 }
 
 export const GAP = spacing.sm;
@@ -38,8 +41,9 @@ export const RAIL_GAP = spacing.md;
 
 const ASPECT_RATIO = 16 / 9;
 const ZOOM_COLUMN_WIDTH = sizes.touchTarget + GAP;
+const MIN_REGULAR_PREVIEW_HEIGHT = 150;
 const CARD_PADDING = 2 * spacing.md;
-const TOOL_COUNT = 4;
+const TOOL_COUNT_WITHOUT_TORCH = 3;
 const TOOL_GRID_SIZE = 2 * sizes.touchTarget + GAP;
 /** The vertical preview's share of the width beneath the large timer. */
 const VERTICAL_WIDTH_FRACTION = 0.48;
@@ -48,12 +52,15 @@ const VERTICAL_WIDTH_FRACTION = 0.48;
 const TEXT_LENGTHS = {
   largeTimerHeight: { fixed: 16, text: 74 },
   formatChipWidth: { fixed: 52, text: 117 },
+  frameRateWidth: { fixed: 6, text: 47 },
   logBadgeWidth: { fixed: 22, text: 20 },
   modeSwitchWidth: { fixed: 62, text: 124 },
   modeSwitchWithNoteWidth: { fixed: 62, text: 218 },
   lensCardWidth: { fixed: CARD_PADDING, text: 78 },
   readoutColumnWidth: { fixed: CARD_PADDING, text: 74 },
   readoutColumnHeight: { fixed: CARD_PADDING + 54, text: 116 },
+  readoutStripWidth: { fixed: 148, text: 420 },
+  landscapeReadoutCardHeight: { fixed: GAP + 2 * spacing.xs + 2, text: 34 },
 };
 
 function estimateLength(name: keyof typeof TEXT_LENGTHS, { fontScale }: LayoutInput): number {
@@ -110,13 +117,19 @@ function computePortraitLayout(input: LayoutInput): CameraLayout {
     ...(stacked && input.preferredLayout === 'stacked' ? stacked : fitSideBySide(input)),
     canSwitchLayout: stacked !== null,
     areToolsCollapsed: false,
-    isTopBarAbbreviated: estimateFormatWidth(input) + buttonsWidth > input.area.width,
+    hasReadoutStrip: false,
+    isFormatAbbreviated: estimateFormatWidth(input) + buttonsWidth > input.area.width,
+    isModeNoteAbbreviated: estimateLength('modeSwitchWithNoteWidth', input) > input.area.width,
   };
 }
 
 function computeLandscapeLayout(input: LayoutInput): CameraLayout {
   const width = input.area.width - RAIL_GAP - RECORD_BUTTON_SIZE;
-  const freeHeight = input.area.height - TOP_BAR_HEIGHT - READOUT_STRIP_HEIGHT;
+  const hasReadoutStrip = estimateLength('readoutStripWidth', input) <= width;
+  const readoutsHeight = hasReadoutStrip
+    ? READOUT_STRIP_HEIGHT
+    : estimateLength('landscapeReadoutCardHeight', input);
+  const freeHeight = input.area.height - TOP_BAR_HEIGHT - readoutsHeight;
   const height = Math.min(freeHeight, (width - GAP) / (ASPECT_RATIO + 1 / ASPECT_RATIO));
   const verticalWidth = height / ASPECT_RATIO;
   const freeWidth = width - verticalWidth - GAP - (input.hasZoomColumn ? ZOOM_COLUMN_WIDTH : 0);
@@ -124,16 +137,26 @@ function computeLandscapeLayout(input: LayoutInput): CameraLayout {
   const textsWidth =
     estimateFormatWidth(input) +
     estimateLength(input.hasModeNote ? 'modeSwitchWithNoteWidth' : 'modeSwitchWidth', input);
-  // The gallery button always takes one position.
-  const maxToolCount = Math.floor((width - textsWidth - GAP) / sizes.touchTarget) - 1;
+  const galleryButtonWidth = sizes.touchTarget;
+  const toolsWidth = width - textsWidth - GAP - galleryButtonWidth;
+  const toolCount = TOOL_COUNT_WITHOUT_TORCH + (input.hasTorch ? 1 : 0);
+  // What the bar still lacks with the tools collapsed into one button.
+  const overflowWidth = sizes.touchTarget - toolsWidth;
   return {
     kind: 'landscape',
     previewSizes: createPreviewSizes(verticalWidth, Math.min(height * ASPECT_RATIO, freeWidth)),
     hasLargeTimer: height + estimateLength('largeTimerHeight', input) <= freeHeight,
     canSwitchLayout: false,
-    areToolsCollapsed: maxToolCount < TOOL_COUNT,
-    isTopBarAbbreviated: maxToolCount < 1,
+    areToolsCollapsed: toolsWidth < toolCount * sizes.touchTarget,
+    hasReadoutStrip,
+    isFormatAbbreviated: overflowWidth > 0,
+    isModeNoteAbbreviated: overflowWidth > estimateLength('frameRateWidth', input),
   };
+}
+
+/** True for a preview that is too short for an overlay between its top and bottom labels. */
+export function isCompactPreview({ height }: ViewSize): boolean {
+  return height < MIN_REGULAR_PREVIEW_HEIGHT;
 }
 
 export function computeCameraLayout(input: LayoutInput): CameraLayout {

@@ -3,7 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { clampValue } from '@/capture/clamp';
-import { useIsDualLens, useIsDualLensUnsupported, useIsLogEnabled } from '@/hooks/useCameraState';
+import {
+  useHasTorch,
+  useIsDualLens,
+  useIsDualLensUnsupported,
+  useIsLogEnabled,
+} from '@/hooks/useCameraState';
 import { useStores } from '@/hooks/useStores';
 import { MAX_FONT_SCALE, spacing } from '@/theme';
 
@@ -17,6 +22,7 @@ export function useCameraLayout() {
   const hasZoomColumn = useIsDualLens();
   const hasLogBadge = useIsLogEnabled();
   const hasModeNote = useIsDualLensUnsupported();
+  const hasTorch = useHasTorch();
 
   const padding = {
     paddingTop: Math.max(insets.top, spacing.sm),
@@ -34,6 +40,7 @@ export function useCameraLayout() {
     hasZoomColumn,
     hasLogBadge,
     hasModeNote,
+    hasTorch,
   });
   return { layout, padding };
 }

@@ -8,12 +8,12 @@ import { useStores } from '@/hooks/useStores';
 import { colors, radii } from '@/theme';
 
 import { overlayStyles } from './overlayStyles';
-import type { ViewSize } from '../layout/cameraLayout';
+import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
 
 /** Scales with the preview, to be read from across a room. */
 export function CountdownOverlay({ size }: { size: ViewSize }) {
   const secondsLeft = useStore(useStores().triggerStore, (state) => state.countdownSecondsLeft);
-  if (secondsLeft === null) return null;
+  if (secondsLeft === null || isCompactPreview(size)) return null;
   const diameter = Math.round(Math.min(size.width, size.height) * 0.56);
   return (
     <View style={overlayStyles.centered}>

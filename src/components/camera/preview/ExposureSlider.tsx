@@ -10,6 +10,7 @@ import type { OutputKind } from '@modules/capture-engine/contract';
 
 import { createSliderProps } from '../sliderAccessibility';
 import { EXPOSURE_THUMB_SIZE } from './focusLayout';
+import { overlayStyles } from './overlayStyles';
 
 const STEP_EV = 0.5;
 
@@ -33,7 +34,7 @@ export function ExposureSlider({ outputKind, biasEv, height }: ExposureSliderPro
 
   return (
     <View {...sliderProps} style={styles.slider}>
-      <View style={styles.track} />
+      <View style={[styles.track, overlayStyles.shadow]} />
       <View style={[styles.thumb, { transform: [{ translateY }] }]}>
         <Icon icon={Sun} color="accent" size={16} />
       </View>

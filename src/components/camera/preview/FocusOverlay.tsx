@@ -14,8 +14,9 @@ import type { OutputKind } from '@modules/capture-engine/contract';
 
 import { ExposureSlider } from './ExposureSlider';
 import { computeFocusLayout } from './focusLayout';
+import { overlayStyles } from './overlayStyles';
 import { ResetButton } from './ResetButton';
-import type { ViewSize } from '../layout/cameraLayout';
+import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
 
 export function FocusOverlay({ outputKind, size }: { outputKind: OutputKind; size: ViewSize }) {
   const { controlStore } = useStores();
@@ -34,7 +35,7 @@ export function FocusOverlay({ outputKind, size }: { outputKind: OutputKind; siz
         <ExposureSlider outputKind={outputKind} biasEv={biasEv} height={slider.height} />
       </View>
       {(isLocked || biasEv !== 0) && (
-        <View style={[styles.part, styles.label, label]}>
+        <View style={[styles.part, styles.label, isCompactPreview(size) ? styles.corner : label]}>
           <Badge
             variant="overlayAccent"
             label={biasEv === 0 ? 'Locked' : formatExposureBias(biasEv)}
@@ -49,7 +50,7 @@ export function FocusOverlay({ outputKind, size }: { outputKind: OutputKind; siz
 function FocusSquare({ isLocked }: { isLocked: boolean }) {
   const entranceStyle = useEntranceStyle(1.5);
   return (
-    <Animated.View style={[styles.square, entranceStyle]}>
+    <Animated.View style={[styles.square, overlayStyles.shadow, entranceStyle]}>
       {isLocked && (
         <View style={styles.lock}>
           <Icon icon={Lock} color="textInverse" size={12} />
@@ -62,6 +63,7 @@ function FocusSquare({ isLocked }: { isLocked: boolean }) {
 const styles = StyleSheet.create({
   part: { position: 'absolute', pointerEvents: 'none' },
   label: { alignItems: 'center', justifyContent: 'center' },
+  corner: { top: spacing.sm, right: spacing.sm, height: 24 },
   square: {
     flex: 1,
     overflow: 'hidden',

@@ -59,6 +59,6 @@ export function HorizonLevel() {
 
 const styles = StyleSheet.create({
   level: { flexDirection: 'row', gap: spacing.xs },
-  mark: { width: 12, height: 2, borderRadius: 1, boxShadow: `0 0 2px ${colors.overlay}` },
+  mark: { ...overlayStyles.shadow, width: 12, height: 2, borderRadius: 1 },
   line: { width: 72 },
 });

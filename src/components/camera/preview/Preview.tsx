@@ -63,7 +63,7 @@ export function Preview({ outputKind, size }: PreviewProps) {
         <SizeLabel outputKind={outputKind} />
         <PreviewBorder />
       </View>
-      {isPreviewRunning && isReframing && <ReframeOverlay outputKind={outputKind} />}
+      {isPreviewRunning && isReframing && <ReframeOverlay outputKind={outputKind} size={size} />}
       {isPreviewRunning && !isReframing && <FocusOverlay outputKind={outputKind} size={size} />}
     </View>
   );

@@ -8,7 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCaptureSetup } from '@/hooks/useCameraState';
+import { useIsInterruptionLasting } from '@/hooks/useIsInterruptionLasting';
 import { useStores } from '@/hooks/useStores';
 import { describeError } from '@/text/notices/errorNotices';
 import { spacing } from '@/theme';
@@ -22,7 +24,7 @@ function describeUnavailability(error: unknown, hasFormat: boolean): string {
   if (error !== null) return describeError(error);
   return hasFormat
     ? 'The camera stopped unexpectedly.'
-    : 'The camera offers no format that Tallwide can record.';
+    : 'The camera offers no usable video format.';
 }
 
 /** Holds the previews, or says why there is no picture in the same space. */
@@ -30,16 +32,17 @@ export function PreviewArea({ height, style, children }: PreviewAreaProps) {
   const { previewStore } = useStores();
   const { status, error } = useStore(previewStore);
   const hasFormat = useCaptureSetup() !== null;
-  const isInterrupted = status === 'interrupted';
-  if (!isInterrupted && status !== 'unavailable') {
-    return <View style={[style, { height }]}>{children}</View>;
-  }
+  const isInterrupted = useIsInterruptionLasting();
+  const hasMessage = isInterrupted || status === 'unavailable';
+  const title = isInterrupted ? 'Camera interrupted' : 'Camera unavailable';
+  useAnnouncement(hasMessage ? title : undefined);
+  if (!hasMessage) return <View style={[style, { height }]}>{children}</View>;
 
   return (
-    <Card aria-live="polite" style={[styles.card, { height }]}>
+    <Card style={[styles.card, { height }]}>
       <Icon icon={isInterrupted ? CirclePause : CameraOff} color="textSecondary" size={28} />
       <Text role="heading" variant="heading" align="center">
-        {isInterrupted ? 'Camera interrupted' : 'Camera unavailable'}
+        {title}
       </Text>
       <Text variant="footnote" color="textSecondary" align="center" style={styles.message}>
         {isInterrupted

@@ -14,6 +14,7 @@ import { OUTPUT_KIND_LABELS } from '@/text/labels';
 import { colors, radii, spacing } from '@/theme';
 import type { OutputKind } from '@modules/capture-engine/contract';
 
+import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
 import { createSliderProps } from '../sliderAccessibility';
 import { overlayStyles } from './overlayStyles';
 import { getReframeRange, type ReframeRange } from './reframeRange';
@@ -26,7 +27,12 @@ const AXES = {
   y: { flexDirection: 'column', startIcon: ChevronUp, endIcon: ChevronDown, origin: 'top' },
 } as const;
 
-export function ReframeOverlay({ outputKind }: { outputKind: OutputKind }) {
+interface ReframeOverlayProps {
+  outputKind: OutputKind;
+  size: ViewSize;
+}
+
+export function ReframeOverlay({ outputKind, size }: ReframeOverlayProps) {
   const { controlStore } = useStores();
   const output = useReframedOutput(outputKind);
   const isCentered = useStore(controlStore, ({ cropRects }) => cropRects[outputKind] === undefined);
@@ -34,7 +40,7 @@ export function ReframeOverlay({ outputKind }: { outputKind: OutputKind }) {
 
   return (
     <>
-      {range && <ReframeArrows outputKind={outputKind} range={range} />}
+      {range && <ReframeArrows outputKind={outputKind} size={size} range={range} />}
       {isCentered ? (
         <Badge
           label={range ? 'Drag' : 'Full view'}
@@ -53,10 +59,12 @@ export function ReframeOverlay({ outputKind }: { outputKind: OutputKind }) {
 }
 
 /** Points to each side on which the sensor has more picture. */
-function ReframeArrows({ outputKind, range }: { outputKind: OutputKind; range: ReframeRange }) {
+function ReframeArrows({ outputKind, size, range }: ReframeOverlayProps & { range: ReframeRange }) {
   const { controlStore } = useStores();
   const { axis, fraction, length } = range;
   const { flexDirection, startIcon, endIcon, origin } = AXES[axis];
+  // In the center of a compact preview, the lower arrow would cover the size label.
+  const alignItems = axis === 'y' && isCompactPreview(size) ? 'flex-end' : 'center';
 
   function moveCrop(direction: number) {
     // The crop moves against the direction of a drag.
@@ -72,7 +80,10 @@ function ReframeArrows({ outputKind, range }: { outputKind: OutputKind; range: R
     onStep: moveCrop,
   });
   return (
-    <View {...sliderProps} style={[overlayStyles.centered, styles.arrows, { flexDirection }]}>
+    <View
+      {...sliderProps}
+      style={[overlayStyles.centered, styles.arrows, { flexDirection, alignItems }]}
+    >
       <Arrow icon={startIcon} isVisible={fraction > 0} />
       <Arrow icon={endIcon} isVisible={fraction < 1} />
     </View>

@@ -28,7 +28,7 @@ export function ResetButton({ text, label, onPress }: ResetButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { position: 'absolute', top: 0, right: 0, padding: spacing.sm, borderRadius: radii.card },
+  target: { position: 'absolute', top: 0, left: 0, padding: spacing.sm, borderRadius: radii.card },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,12 +2,14 @@ import { clampValue } from '@/capture/clamp';
 import { mapCropRectToPreview } from '@/capture/coordinates';
 import type { NormalizedPoint, OutputPlan } from '@modules/capture-engine/contract';
 
-import type { ViewSize } from '../layout/cameraLayout';
+import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
 
 export const EXPOSURE_THUMB_SIZE = 24;
 
 const MAX_SQUARE_SIZE = 68;
 const MARGIN = 4;
+/** How far the slider extends above and below the square. */
+const SLIDER_OVERHANG = 22;
 /** Holds the longest label at the largest text size. */
 const LABEL_SIZE = { width: 80, height: 24 };
 /** The strip at the top of a preview that holds its reset button. */
@@ -46,7 +48,8 @@ export function computeFocusLayout(
   const centerX = square.left + side / 2;
   const centerY = square.top + side / 2;
 
-  const sliderSize = { width: EXPOSURE_THUMB_SIZE, height: side + 44 };
+  const sliderOverhang = isCompactPreview(bounds) ? MARGIN : SLIDER_OVERHANG;
+  const sliderSize = { width: EXPOSURE_THUMB_SIZE, height: side + 2 * sliderOverhang };
   const sliderDistance = (side + sliderSize.width) / 2 + MARGIN;
   const fitsRight = centerX + sliderDistance + sliderSize.width / 2 + MARGIN <= bounds.width;
   const sliderX = fitsRight ? centerX + sliderDistance : centerX - sliderDistance;

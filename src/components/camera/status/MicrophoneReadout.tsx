@@ -44,17 +44,14 @@ export function MicrophoneReadout({ variant }: ReadoutVariantProps) {
       style={isStrip && styles.strip}
     >
       <ReadoutValue color={warning?.color}>{warning?.text ?? inputName}</ReadoutValue>
-      <AudioMeter
-        segmentCount={isStrip ? 22 : 16}
-        style={isStrip ? styles.stripMeter : styles.columnMeter}
-      />
+      <AudioMeter segmentCount={16} style={isStrip ? styles.stripMeter : styles.columnMeter} />
     </Readout>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, minWidth: 64, maxWidth: 112 },
-  strip: { flexShrink: 1, flexBasis: 256 },
-  stripMeter: { flexGrow: 1, flexBasis: 64 },
+  strip: { flexShrink: 1, flexBasis: 232 },
+  stripMeter: { flexGrow: 1, flexBasis: 52 },
   columnMeter: { marginVertical: spacing.xs },
 });

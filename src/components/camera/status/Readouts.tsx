@@ -1,4 +1,10 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useStore } from 'zustand';
 
 import { useCaptureSetup } from '@/hooks/useCameraState';
@@ -11,33 +17,40 @@ import { Readout, ReadoutValue, type ReadoutVariantProps } from './Readout';
 import { TimeLeftReadout } from './TimeLeftReadout';
 
 const SHORT_STABILIZATION_LABELS = { ...STABILIZATION_LABELS, cinematicExtended: 'Extended' };
+const MAX_FOUR_READOUT_FONT_SCALE = 1.15;
 
 interface ReadoutsProps extends ReadoutVariantProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Has room for four readouts, or three with large text. The codec is the first to be omitted. */
 export function Readouts({ variant, style }: ReadoutsProps) {
   const { conditionStore, settingsStore } = useStores();
   const savedSettings = useStore(settingsStore);
   const { codec, stabilization } = useCaptureSetup()?.settings ?? savedSettings;
   const thermalState = useStore(conditionStore, (state) => state.thermalState);
+  const isHot = thermalState !== 'nominal';
+  const isTextLarge = useWindowDimensions().fontScale > MAX_FOUR_READOUT_FONT_SCALE;
   const thermalText = thermalState === 'critical' ? 'Too hot' : 'Hot';
 
   return (
     <View style={[variant !== 'strip' && styles.card, styles[variant], style]}>
       <TimeLeftReadout variant={variant} />
-      <Readout
-        variant={variant}
-        label="Stabilize"
-        description={`Stabilization: ${STABILIZATION_LABELS[stabilization]}`}
-      >
-        <ReadoutValue>{SHORT_STABILIZATION_LABELS[stabilization]}</ReadoutValue>
-      </Readout>
-      {thermalState === 'nominal' ? (
+      {!(isHot && isTextLarge) && (
+        <Readout
+          variant={variant}
+          label="Stabilize"
+          description={`Stabilization: ${STABILIZATION_LABELS[stabilization]}`}
+        >
+          <ReadoutValue>{SHORT_STABILIZATION_LABELS[stabilization]}</ReadoutValue>
+        </Readout>
+      )}
+      {!isHot && !isTextLarge && (
         <Readout variant={variant} label="Codec" description={`Codec: ${CODEC_LABELS[codec]}`}>
           <ReadoutValue>{CODEC_LABELS[codec]}</ReadoutValue>
         </Readout>
-      ) : (
+      )}
+      {isHot && (
         <Readout variant={variant} label="Phone" description={`Phone: ${thermalText}`}>
           <ReadoutValue color={thermalState === 'critical' ? 'danger' : 'accent'}>
             {thermalText}
@@ -66,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.lg,
     paddingHorizontal: spacing.xs,
   },
 });

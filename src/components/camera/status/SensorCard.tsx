@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
+    columnGap: spacing.md,
   },
   map: { flex: 1 },
 });

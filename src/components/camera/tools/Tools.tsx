@@ -6,7 +6,7 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useCaptureSetup, useIsPreviewRunning } from '@/hooks/useCameraState';
+import { useHasTorch, useIsPreviewRunning } from '@/hooks/useCameraState';
 import { useStores } from '@/hooks/useStores';
 import { useTakeLock } from '@/hooks/useTakeLock';
 
@@ -22,7 +22,7 @@ interface ToolsProps {
 
 export function Tools({ variant, onOpenGuides }: ToolsProps) {
   const { controlStore, preferenceStore } = useStores();
-  const hasTorch = useCaptureSetup()?.format.sources.vertical.camera.hasTorch;
+  const hasTorch = useHasTorch();
   const isTorchEnabled = useStore(controlStore, (state) => state.isTorchEnabled);
   const isReframing = useStore(controlStore, (state) => state.isReframing);
   const { thirdsEnabled, levelEnabled, safeZone, countdownSeconds } = useStore(preferenceStore);

@@ -56,8 +56,8 @@ export function ZoomColumn({ height }: { height: number }) {
     .withTestId('zoom-pan')
     .onUpdate(({ y }) => {
       'worklet';
-      const fraction = clamp(1 - (y - STEP_SIZE / 2) / trackLength, 0, 1);
-      dragFraction.set(fraction);
+      const fraction = 1 - (y - STEP_SIZE / 2) / trackLength;
+      dragFraction.set(clamp(fraction, 0, 1));
       scheduleOnRN(applyFraction, fraction);
     })
     .onFinalize(() => {
