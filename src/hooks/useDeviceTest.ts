@@ -11,6 +11,7 @@ import {
   type TestTarget,
 } from '@/deviceTest/runDeviceTest';
 
+import { useOrientationTracking } from './useOrientationTracking';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
 
@@ -23,7 +24,7 @@ type DeviceTestState =
 /** Runs the device test, and cancels it when the screen loses focus. */
 export function useDeviceTest(target: TestTarget) {
   const services = useServices();
-  const { display, motionSensor } = services;
+  const { display } = services;
   const { setupStore } = useStores();
   const [state, setState] = useState<DeviceTestState>({ phase: 'idle' });
   const abortControllerRef = useRef<AbortController>(null);
@@ -60,11 +61,7 @@ export function useDeviceTest(target: TestTarget) {
   useFocusEffect(useCallback(() => resetTest, [resetTest]));
 
   // As in a take, the orientation follows gravity until the recording starts and is then frozen.
-  useEffect(() => {
-    if (isRunning) return;
-    const subscription = motionSensor.addGravityListener(setupStore.applyGravity);
-    return () => subscription.remove();
-  }, [isRunning, motionSensor, setupStore]);
+  useOrientationTracking(!isRunning);
 
   useEffect(() => {
     if (!isRunning) return;

@@ -1,8 +1,15 @@
 import { expect, expectNoAxeViolations, openApp, test } from './support';
+import { openErrorScreen } from './support/errorScreen';
 
 test('an unknown route has no axe violations', async ({ page }) => {
   await openApp(page, {}, '/unknown');
   await page.getByRole('heading', { name: 'Nothing here' }).waitFor();
+
+  await expectNoAxeViolations(page);
+});
+
+test('the error screen has no axe violations', async ({ page }) => {
+  await openErrorScreen(page);
 
   await expectNoAxeViolations(page);
 });

@@ -136,6 +136,14 @@ describe('the options', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('show the file sizes of the current orientation', async () => {
+    const { services } = await openSettings();
+
+    act(() => services.motionSensor.setOrientation('landscapeLeft'));
+
+    expect(getOption('Standard')).toHaveTextContent(/1530×2722 · 3628×2040/);
+  });
+
   it('disable log on a format without it', async () => {
     await openSettings({ formatId: 'wide-3264x2448' });
 

@@ -1,18 +1,10 @@
 import { captureState } from './support/captureState';
 import { openApp } from '../browser/support';
+import { openErrorScreen } from '../browser/support/errorScreen';
 
 captureState('shell-unknown-route', (page) => openApp(page, {}, '/unknown'));
 
-captureState('shell-error', async (page) => {
-  await openApp(page, {}, '/settings');
-  await page.evaluate(() => {
-    fakeServices.motionSensor.addGravityListener = () => {
-      throw new Error('Simulated failure in an effect');
-    };
-  });
-  await page.getByRole('button', { name: 'Test this phone' }).click();
-  await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
-});
+captureState('shell-error', openErrorScreen);
 
 captureState('shell-notice', async (page) => {
   await openApp(page, {}, '/settings');

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,9 +45,16 @@ export function ResultCard({ result, isInitiallyExpanded }: ResultCardProps) {
         <View style={styles.metrics}>
           {listMetrics(result).map(({ label, value, hasFailed }) => (
             <View key={label} accessible style={styles.metric}>
-              <Text variant="footnote" color={hasFailed ? 'danger' : 'textSecondary'}>
-                {label}
-              </Text>
+              <View style={styles.metricLabel}>
+                <Text variant="footnote" color={hasFailed ? 'danger' : 'textSecondary'}>
+                  {label}
+                </Text>
+                {hasFailed && (
+                  <View accessible role="img" aria-label="Failed">
+                    <Icon icon={TriangleAlert} color="danger" size={14} />
+                  </View>
+                )}
+              </View>
               <Text variant="mono" color={hasFailed ? 'danger' : 'textPrimary'}>
                 {value}
               </Text>
@@ -69,6 +77,7 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, gap: 1 },
   metrics: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  metricLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   metric: {
     flexDirection: 'row',
     flexWrap: 'wrap',

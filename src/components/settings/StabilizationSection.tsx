@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useOrientationTracking } from '@/hooks/useOrientationTracking';
 import { useStores } from '@/hooks/useStores';
 import { formatSize } from '@/text/formatters';
 import { STABILIZATION_LABELS } from '@/text/labels';
@@ -16,6 +17,7 @@ import type { FormatSectionProps } from './SectionProps';
 export function StabilizationSection({ setup, catalog, disabled, onChange }: FormatSectionProps) {
   const { setupStore } = useStores();
   const orientation = useStore(setupStore, (state) => getOrientation(state.deviceOrientation));
+  useOrientationTracking();
 
   return (
     <Section label="Stabilization" note={explainMissingStabilization(setup, catalog)}>

@@ -13,7 +13,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useCurrentNotice } from '@/hooks/useCurrentNotice';
 import { useStores } from '@/hooks/useStores';
 import type { Notice } from '@/text/notices/Notice';
-import { type ColorName, spacing, timings } from '@/theme';
+import { type ColorName, colors, radii, spacing, timings } from '@/theme';
 
 const NOTICE_ICONS: Record<Notice['kind'], { icon: LucideIcon; iconColor: ColorName }> = {
   info: { icon: Info, iconColor: 'accent' },
@@ -79,5 +79,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  banner: { width: '100%', maxWidth: 440 },
+  banner: {
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: radii.card,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
+  },
 });

@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+import { openApp } from './app';
+
+/** Opens a screen whose effect throws, and waits for the error boundary. */
+export async function openErrorScreen(page: Page) {
+  await openApp(page, {}, '/unknown');
+  await page.evaluate(() => {
+    fakeServices.motionSensor.addGravityListener = () => {
+      throw new Error('Simulated failure in an effect');
+    };
+  });
+  await page.getByRole('button', { name: 'Open Camera' }).click();
+  await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
+}
