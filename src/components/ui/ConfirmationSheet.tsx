@@ -1,7 +1,7 @@
 import { Button, type ButtonVariant } from './Button';
 import { Sheet } from './Sheet';
 
-export interface ConfirmationAction {
+interface ConfirmationAction {
   label: string;
   /** The default is `danger`. */
   variant?: ButtonVariant;

@@ -27,7 +27,7 @@ export function navigateBack() {
 export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: ScreenHeaderProps) {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, Boolean(leading) && styles.wideSide]}>
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? navigateBack} />
         {leading}
       </View>
@@ -41,7 +41,9 @@ export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: Scr
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing, Boolean(trailing) && styles.wideSide]}>
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -55,6 +57,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   side: { flex: 1, flexDirection: 'row', gap: spacing.xs, minWidth: sizes.touchTarget },
+  // Fits two icon buttons, or one short text button at the largest text size.
+  wideSide: { minWidth: 2 * sizes.touchTarget + spacing.xs },
   trailing: { justifyContent: 'flex-end' },
   titles: { flexShrink: 1 },
 });
