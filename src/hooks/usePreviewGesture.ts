@@ -24,7 +24,7 @@ export function usePreviewGesture(outputKind: OutputKind, width: number, height:
   function focusAtPosition({ x, y }: { x: number; y: number }, shouldLock: boolean) {
     const previewPoint = { x: clampValue(x / width, 0, 1), y: clampValue(y / height, 0, 1) };
     void controlStore.setFocusTarget(outputKind, previewPoint, shouldLock);
-    if (controlStore.getState().focusTargets[outputKind]?.isLocked) haptics.playFeedback('impact');
+    if (controlStore.getState().focusTarget?.isLocked) haptics.playFeedback('impact');
   }
 
   function dragCrop(translationX: number, translationY: number) {

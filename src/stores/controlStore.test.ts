@@ -103,19 +103,17 @@ describe('focus', () => {
 
     await app.controlStore.setFocusTarget('vertical', CENTER, true);
 
-    expect(app.controlStore.getState().focusTargets.vertical.isLocked).toBe(false);
+    expect(app.controlStore.getState().focusTarget.isLocked).toBe(false);
   });
 
-  it.each([
-    ['single', ['horizontal']],
-    ['dual', ['vertical', 'horizontal']],
-  ])('keeps one target per camera in %s-lens mode', async (lastMode, expectedKinds) => {
-    const app = await launchStores({ settings: { lastMode } });
-    await app.controlStore.setFocusTarget('vertical', CENTER, false);
+  it('releases the lock of one camera when the other one is focused', async () => {
+    const app = await launchStores(DUAL_LENS);
+    await app.controlStore.setFocusTarget('vertical', CENTER, true);
 
     await app.controlStore.setFocusTarget('horizontal', CENTER, false);
 
-    expect(Object.keys(app.controlStore.getState().focusTargets)).toEqual(expectedKinds);
+    expect(getSession(app).getMetering('vertical').isLocked).toBe(false);
+    expect(getSession(app).getMetering('horizontal').focusPoint).not.toBeNull();
   });
 
   it('becomes automatic again on reset', async () => {
@@ -152,7 +150,7 @@ describe('exposure bias', () => {
 
     await app.controlStore.adjustExposureBias('vertical', 2);
 
-    expect(app.controlStore.getState().focusTargets.vertical.biasEv).toBe(1);
+    expect(app.controlStore.getState().focusTarget.biasEv).toBe(1);
   });
 
   it('does not change before a tap', async () => {

@@ -21,6 +21,7 @@ import { createStoreView } from './storeView';
 export const MAX_EXPOSURE_BIAS_EV = 2;
 
 interface FocusTarget {
+  outputKind: OutputKind;
   sensorPoint: NormalizedPoint;
   biasEv: number;
   isLocked: boolean;
@@ -29,12 +30,17 @@ interface FocusTarget {
 interface ControlState {
   zoomFactor: number;
   isTorchEnabled: boolean;
-  /** One target per camera: with a single lens, at most one of the two is set. */
-  focusTargets: Partial<OutputPair<FocusTarget>>;
+  /** One target in dual-lens mode too, because Android meters both lenses with one request. */
+  focusTarget: FocusTarget | null;
   /** While true, a drag on a preview moves its crop. */
   isReframing: boolean;
   /** The crops that the user has moved away from the plan's. */
   cropRects: Partial<OutputPair<PixelRect>>;
+}
+
+/** Returns null unless the target was set on the preview of `outputKind`. */
+export function selectFocusTarget({ focusTarget }: ControlState, outputKind: OutputKind) {
+  return focusTarget?.outputKind === outputKind ? focusTarget : null;
 }
 
 interface ControlDependencies {
@@ -52,7 +58,7 @@ export function createControlStore({
   const store = createStore<ControlState>(() => ({
     zoomFactor: 1,
     isTorchEnabled: false,
-    focusTargets: {},
+    focusTarget: null,
     isReframing: false,
     cropRects: {},
   }));
@@ -125,11 +131,13 @@ export function createControlStore({
     if (!plan) return;
     const sensorPoint = mapPreviewPointToSensor(previewPoint, plan[outputKind]);
     const isLocked = shouldLock && getCamera(outputKind)?.supportsLock === true;
-    const otherTargets =
-      plan.vertical.cameraId === plan.horizontal.cameraId ? {} : store.getState().focusTargets;
-    const focusTargets = { ...otherTargets, [outputKind]: { sensorPoint, biasEv: 0, isLocked } };
-    await applyControl('focusTargets', focusTargets, 'Couldn’t focus there', async () => {
-      await captureEngine.setExposureBias(outputKind, 0);
+    const previousTarget = store.getState().focusTarget;
+    const changesCamera =
+      previousTarget && plan[previousTarget.outputKind].cameraId !== plan[outputKind].cameraId;
+    const target = { outputKind, sensorPoint, biasEv: 0, isLocked };
+    await applyControl('focusTarget', target, 'Couldn’t focus there', async () => {
+      if (changesCamera) await captureEngine.resetFocus();
+      else await captureEngine.setExposureBias(outputKind, 0);
       if (isLocked) await captureEngine.lockFocusPoint(outputKind, sensorPoint);
       else await captureEngine.setFocusPoint(outputKind, sensorPoint);
     });
@@ -137,8 +145,7 @@ export function createControlStore({
 
   /** Does nothing until the output has a focus target. */
   async function adjustExposureBias(outputKind: OutputKind, deltaEv: number): Promise<void> {
-    const { focusTargets } = store.getState();
-    const target = focusTargets[outputKind];
+    const target = selectFocusTarget(store.getState(), outputKind);
     const camera = getCamera(outputKind);
     if (!target || !camera) return;
     const biasEv = clampValue(
@@ -147,16 +154,13 @@ export function createControlStore({
       Math.min(camera.maxExposureBiasEv, MAX_EXPOSURE_BIAS_EV),
     );
     if (biasEv === target.biasEv) return;
-    await applyControl(
-      'focusTargets',
-      { ...focusTargets, [outputKind]: { ...target, biasEv } },
-      'Couldn’t change the brightness',
-      () => captureEngine.setExposureBias(outputKind, biasEv),
+    await applyControl('focusTarget', { ...target, biasEv }, 'Couldn’t change the brightness', () =>
+      captureEngine.setExposureBias(outputKind, biasEv),
     );
   }
 
   function resetFocus(): Promise<void> {
-    return applyControl('focusTargets', {}, 'Couldn’t reset the focus', () =>
+    return applyControl('focusTarget', null, 'Couldn’t reset the focus', () =>
       captureEngine.resetFocus(),
     );
   }
@@ -195,7 +199,7 @@ export function createControlStore({
   /** Call after the cameras have restarted: the engine has then reset its controls. */
   async function restoreControls(): Promise<void> {
     const { zoomFactor } = store.getState();
-    store.setState({ zoomFactor: 1, isTorchEnabled: false, focusTargets: {} });
+    store.setState({ zoomFactor: 1, isTorchEnabled: false, focusTarget: null });
     await setZoom(zoomFactor);
   }
 

@@ -159,6 +159,15 @@ test('the torch turns on', async ({ page }) => {
   expect(await page.evaluate(() => fakeServices.captureEngine.session.isTorchEnabled)).toBe(true);
 });
 
+test('the tools open from one button on a narrow sideways screen', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await openCamera(page);
+
+  await page.getByRole('button', { name: 'Tools' }).click();
+
+  await expect(page.getByRole('switch', { name: 'Torch' })).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('a countdown', () => {
   test.beforeEach(async ({ page }) => {
     await openCameraWithPausedClock(page);

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useReframedOutput } from '@/hooks/useCameraState';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
 import { useStores } from '@/hooks/useStores';
+import { selectFocusTarget } from '@/stores/controlStore';
 import { formatExposureBias } from '@/text/cameraTexts';
 import { colors, radii, spacing } from '@/theme';
 import type { OutputKind } from '@modules/capture-engine/contract';
@@ -20,7 +21,7 @@ import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
 
 export function FocusOverlay({ outputKind, size }: { outputKind: OutputKind; size: ViewSize }) {
   const { controlStore } = useStores();
-  const target = useStore(controlStore, ({ focusTargets }) => focusTargets[outputKind]);
+  const target = useStore(controlStore, (state) => selectFocusTarget(state, outputKind));
   const output = useReframedOutput(outputKind);
   if (!target || !output) return null;
 

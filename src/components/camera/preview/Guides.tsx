@@ -39,7 +39,7 @@ function SafeZoneGuide({ safeZone, size }: { safeZone: SafeZone; size: ViewSize 
   // The focus and reframe controls use the same edge of the preview as the label.
   const isLabelHidden = useStore(
     useStores().controlStore,
-    ({ isReframing, focusTargets }) => isReframing || focusTargets.vertical !== undefined,
+    ({ isReframing, focusTarget }) => isReframing || focusTarget?.outputKind === 'vertical',
   );
   const { width, height } = SAFE_ZONE_FRAME;
   const outlinePath = `M${getSafeZoneOutline(safeZone).join('L')}Z`;
