@@ -3,7 +3,7 @@ import * as z from 'zod';
 export const SAFE_ZONES = ['tiktok', 'reels', 'shorts'] as const;
 export type SafeZone = (typeof SAFE_ZONES)[number];
 
-export const COUNTDOWN_SECONDS_OPTIONS = [0, 3, 10] as const;
+const COUNTDOWN_SECONDS_OPTIONS = [0, 3, 10] as const;
 
 /** Camera choices that affect no file, and can therefore change during a take. */
 export const preferencesSchema = z.object({

@@ -8,7 +8,7 @@ export interface ViewSize {
   height: number;
 }
 
-export interface LayoutInput {
+interface LayoutInput {
   /** The window without its safe-area insets and margins. */
   area: ViewSize;
   fontScale: number;
