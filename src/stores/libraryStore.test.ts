@@ -82,6 +82,22 @@ describe('a file without a record', () => {
     expect([...app.services.storage.files.keys()]).toEqual([path]);
   });
 
+  it('joins its counterpart when both are found in the directory of another take', async () => {
+    const app = await launchStores();
+    const { take } = await recordTake(app);
+    const pathPrefix = `${take.directoryPath}/Tallwide-20261224-093000`;
+    const verticalMedia = { ...VIDEO.media, width: 1080, height: 1920 };
+    app.services.storage.writeFile(`${pathPrefix}-vertical.mov`, {
+      ...VIDEO,
+      media: verticalMedia,
+    });
+    app.services.storage.writeFile(`${pathPrefix}-horizontal.mov`, VIDEO);
+
+    await app.libraryStore.refreshTake(take.id);
+
+    expect(listRecords(app).map(({ files }) => files.length)).toEqual([2, 2]);
+  });
+
   it('is imported although another cannot be opened', async () => {
     const app = await launchWithFiles({
       'A.mov': { ...VIDEO, isInaccessible: true },

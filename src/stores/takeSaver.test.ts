@@ -73,6 +73,20 @@ it('lets the next take start while a library copy runs', async () => {
   expect((await recordTake(app)).take.status).toBe('complete');
 });
 
+it('leaves 200 MB free when two takes are saved at once', async () => {
+  const app = await launchWithTarget('both');
+  const releaseSaves = suspendCalls(app.services.mediaProcessor, 'createThumbnail');
+  await recordTake(app);
+  const [{ sizeBytes }] = (await recordTake(app)).files;
+  app.services.storage.setFreeBytes(201_000_000 + sizeBytes);
+
+  const releaseCopies = suspendCalls(app.services.photoLibrary, 'createAsset');
+  await releaseSaves();
+  await releaseCopies();
+
+  expect(app.services.storage.getFreeBytes()).toBeGreaterThanOrEqual(200_000_000);
+});
+
 describe('target photos', () => {
   it('has stored both asset ids before it deletes a local file', async () => {
     const app = await launchWithTarget('photos');

@@ -1,18 +1,14 @@
+import { metadataOnlyRenderer } from '../../dev/fakes/MediaRenderer';
 import { advanceTime } from '../../test/support/fakeClock';
 import {
   getRecord,
   launchStores,
+  launchWithActiveTake,
   listNotices,
   startTake,
   stopTake,
 } from '../../test/support/launchStores';
-import { rejectNextCall } from '../../test/support/serviceCalls';
-
-async function launchWithActiveTake(settings) {
-  const app = await launchStores({ settings });
-  await startTake(app);
-  return app;
-}
+import { rejectNextCall, suspendCalls } from '../../test/support/serviceCalls';
 
 async function stopAndListStills(app) {
   await stopTake(app);
@@ -64,7 +60,7 @@ it('ignores the shutter outside a take', async () => {
 });
 
 it.each([true, false])('passes a LUT exactly when log is on (%s)', async (logEnabled) => {
-  const app = await launchWithActiveTake({ logEnabled });
+  const app = await launchWithActiveTake({ settings: { logEnabled } });
   const captureStill = jest.spyOn(app.services.captureEngine, 'captureStill');
 
   await app.recorder.takePhoto();
@@ -112,4 +108,16 @@ it('keeps a photo whose record could not be written, beside the next photo', asy
   const stills = await stopAndListStills(app);
 
   expect(stills.map(({ photoNumber }) => photoNumber).sort()).toEqual([1, 1, 2, 2]);
+});
+
+it('saves a photo to the library that is written after its take has ended', async () => {
+  const renderer = { ...metadataOnlyRenderer };
+  const releaseStills = suspendCalls(renderer, 'renderStill');
+  const app = await launchWithActiveTake({ renderer });
+  void app.recorder.takePhoto();
+  await stopTake(app);
+
+  await releaseStills();
+
+  expect(app.services.storage.assets.size).toBe(4);
 });

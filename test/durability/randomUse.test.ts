@@ -26,10 +26,18 @@ function assertProperty(checkSession, numRuns = SEQUENCE_COUNT) {
   return fc.assert(property, { seed: SEED, numRuns });
 }
 
+const isRename = ({ actionName }) => actionName.startsWith('rename');
+
+async function openEveryTake(app) {
+  for (const { take } of listRecords(app)) await app.libraryStore.refreshTake(take.id);
+}
+
 describe('after random use', () => {
   it.each(Object.entries(RECOVERY_INVARIANTS))('recovery %s', (_invariant, listViolations) =>
-    assertProperty(async (session) => {
+    assertProperty(async (session, steps) => {
       const app = await relaunchStores(session.app, { freeBytes: 10e9, renderer: undefined });
+      // A launch does not look for renamed files in the directory of a finished take.
+      if (steps.some(isRename)) await openEveryTake(app);
       expect(await listViolations(app)).toEqual([]);
     }),
   );

@@ -57,6 +57,12 @@ export async function startTake(app: TestApp, durationMs = 2000): Promise<string
   return takeId;
 }
 
+export async function launchWithActiveTake(options?: LaunchOptions): Promise<TestApp> {
+  const app = await launchStores(options);
+  await startTake(app);
+  return app;
+}
+
 /** Also waits for the automatic save. */
 export async function stopTake(app: TestApp): Promise<void> {
   await app.recorder.stopRecording();

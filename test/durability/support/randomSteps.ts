@@ -7,6 +7,7 @@ import type { RandomSession } from './RandomSession';
 import { requestFileDeletion, requestTakeDeletion } from './requestDeletion';
 import { flushPromises } from '../../support/fakeClock';
 import { listRecords } from '../../support/launchStores';
+import { movePath } from '../../support/storedData';
 
 interface Action {
   weight: number;
@@ -31,8 +32,8 @@ const REJECTABLE_CALL_NAMES = [
   ...['createAsset', 'locateAsset'].map((name) => `photoLibrary.${name}`),
 ];
 
-/** Gallery is unreachable while a take is active, and offers one export or deletion at a time. */
-function createGalleryAction(weight: number, runAction): Action {
+/** An action in Gallery or Files. It is skipped during a take, an export or a deletion. */
+function createTakeAction(weight: number, runAction): Action {
   return {
     weight,
     argument: fc.record({
@@ -62,20 +63,31 @@ const ACTIONS: Record<string, Action> = {
     runAction: ({ app }, settings) => app.setupStore.changeSettings(settings),
   },
   reopenCamera: { weight: 1, runAction: ({ app }) => void app.previewStore.restartPreview() },
-  openTake: createGalleryAction(2, (app, { takeId }) => app.libraryStore.refreshTake(takeId)),
-  exportTake: createGalleryAction(2, (app, { takeId }) =>
+  openTake: createTakeAction(2, (app, { takeId }) => app.libraryStore.refreshTake(takeId)),
+  exportTake: createTakeAction(2, (app, { takeId }) =>
     app.mediaActionStore.exportToLibrary([{ takeId }]),
   ),
-  convertTake: createGalleryAction(2, (app, { takeId }) => app.conversionStore.convertTake(takeId)),
-  cancelConversion: createGalleryAction(2, (app, { takeId }) =>
+  convertTake: createTakeAction(2, (app, { takeId }) => app.conversionStore.convertTake(takeId)),
+  cancelConversion: createTakeAction(2, (app, { takeId }) =>
     app.conversionStore.cancelConversion(takeId),
   ),
-  deleteTake: createGalleryAction(1, (app, { record, libraryCopies }) =>
+  deleteTake: createTakeAction(1, (app, { record, libraryCopies }) =>
     requestTakeDeletion(app, record, libraryCopies),
   ),
-  deleteFile: createGalleryAction(
+  deleteFile: createTakeAction(
     3,
     (app, { file, libraryCopies }) => file && requestFileDeletion(app, file, libraryCopies),
+  ),
+  renameFile: createTakeAction(1, (app, { file }) => {
+    if (file?.localPath)
+      movePath(
+        app,
+        file.localPath,
+        file.localPath.replace(/\.\w+$/, ` ${app.services.generateUuid()}$&`),
+      );
+  }),
+  renameDirectory: createTakeAction(1, (app, { record }) =>
+    movePath(app, record.take.directoryPath, `Takes/${app.services.generateUuid()}`),
   ),
   stopEngine: {
     weight: 3,

@@ -4,14 +4,18 @@ import type { TestApp } from '../../support/launchStores';
 
 type LibraryCopies = 'keep' | 'delete';
 
-// Both exempt what the user deletes from the `TrackingStorage`'s expected contents.
+/** Exempts the file from the `TrackingStorage`'s expected contents. */
+function allowFileDeletion({ services: { storage } }: TestApp, file: MediaFile): void {
+  for (const { contentId } of storage.listCopies(file)) storage.allowDeletion(contentId);
+}
 
 export function requestTakeDeletion(
   app: TestApp,
-  { take }: TakeRecord,
+  { take, files }: TakeRecord,
   libraryCopies: LibraryCopies,
 ): void {
   app.services.storage.allowDeletion(take.directoryPath);
+  for (const file of files) allowFileDeletion(app, file);
   void app.mediaActionStore.deleteMedia([{ takeId: take.id }], libraryCopies);
 }
 
@@ -20,8 +24,7 @@ export function requestFileDeletion(
   file: MediaFile,
   libraryCopies: LibraryCopies,
 ): void {
-  const { storage } = app.services;
-  for (const { contentId } of storage.listCopies(file)) storage.allowDeletion(contentId);
+  allowFileDeletion(app, file);
   void app.mediaActionStore.deleteMedia(
     [{ takeId: file.takeId, fileIds: [file.id] }],
     libraryCopies,
