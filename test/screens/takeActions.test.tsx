@@ -2,7 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { isTakeKey } from '@/takes/takeKey';
 
-import { renderSampleTake } from '../support/renderSamples';
+import { advanceTime } from '../support/renderApp';
+import { renderSamples, renderSampleTake } from '../support/renderSamples';
 import { getSamplePath } from '../support/sampleTakes';
 
 describe('Save to Photos', () => {
@@ -60,6 +61,23 @@ describe('Convert to Rec.709', () => {
   it('shows 25% halfway through the first video', async () => {
     await startSuspendedConversion();
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
+  });
+
+  it('shows the progress of an automatic conversion', async () => {
+    const { pressButton } = await renderSamples('/', 0, {
+      prepareServices({ mediaProcessor, storage }) {
+        storage.entries.set(
+          'settings',
+          JSON.stringify({ logEnabled: true, autoConvertRec709: true }),
+        );
+        mediaProcessor.suspendConversion();
+      },
+    });
+    await pressButton('Start recording');
+    await advanceTime(2000);
+    await pressButton('Stop recording');
+    await pressButton('Open last take');
+    expect(screen.getByRole('progressbar', { name: 'Converting to Rec.709' })).toBeOnTheScreen();
   });
 
   it('is offered again after Cancel', async () => {
