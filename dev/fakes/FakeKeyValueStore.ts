@@ -19,7 +19,7 @@ export class FakeKeyValueStore implements KeyValueStore {
     this.entries.set(key, value);
   }
 
-  async removeItem(key: string) {
-    this.entries.delete(key);
+  async removeItems(keys: string[]) {
+    for (const key of keys) this.entries.delete(key);
   }
 }

@@ -8,5 +8,5 @@ export interface KeyValueStore {
    */
   getItems(keys: string[]): Promise<(string | null)[]>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  removeItems(keys: string[]): Promise<void>;
 }

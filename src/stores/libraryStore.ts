@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { reconcileTake } from '@/takes/reconcileTake';
-import { omitRecord } from '@/takes/recordList';
+import { omitRecords } from '@/takes/recordList';
 import { recoverLibrary } from '@/takes/recovery';
 import type { TakeRecord } from '@/takes/schema';
 import type { TakeContext } from '@/takes/TakeContext';
@@ -46,7 +46,7 @@ export function createLibraryStore({
     const { takeId } = recordingStore.getState();
     const activeRecord = takeId && context.repository.findRecord(takeId);
     store.setState({
-      records: activeRecord ? omitRecord(records, activeRecord) : records,
+      records: activeRecord ? omitRecords(records, [activeRecord]) : records,
       unreadableCount: unreadableTakeIds.length,
     });
   }

@@ -26,13 +26,13 @@ describe('deleting a take', () => {
     const { app, takeId } = await launchWithTake('both');
     const calledNames = logCalls(app.services, {
       fileStore: ['deleteFile'],
-      keyValueStore: ['removeItem'],
+      keyValueStore: ['removeItems'],
       photoLibrary: ['deleteAssets'],
     });
 
     await app.mediaActionStore.deleteMedia([{ takeId }], 'delete');
 
-    expect(calledNames).toEqual(['deleteAssets', 'deleteFile', 'deleteFile', 'removeItem']);
+    expect(calledNames).toEqual(['deleteAssets', 'deleteFile', 'deleteFile', 'removeItems']);
   });
 
   it('leaves no directory of the take or its thumbnails', async () => {
@@ -175,6 +175,15 @@ describe('deleting one file', () => {
 
     expect(listStoredRecords(app)).toEqual([]);
   });
+});
+
+it('deletes a take whose files are selected one by one', async () => {
+  const { app, horizontal, takeId, vertical } = await launchWithTake('app');
+  const selections = [vertical, horizontal].map(({ id }) => ({ takeId, fileIds: [id] }));
+
+  await app.mediaActionStore.deleteMedia(selections, 'keep');
+
+  expect(listStoredRecords(app)).toEqual([]);
 });
 
 describe('exporting', () => {

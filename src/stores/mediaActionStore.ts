@@ -16,6 +16,9 @@ import type { NoticeStore } from './noticeStore';
 import type { PermissionStore } from './permissionStore';
 import { createStoreView } from './storeView';
 
+/** Concurrent deletions let the repository remove their records in one storage call. */
+const DELETION_BATCH_SIZE = 25;
+
 interface MediaActionState {
   /** Only one export or deletion runs at a time. */
   runningAction: 'export' | 'delete' | null;
@@ -74,6 +77,14 @@ export function createMediaActionStore({
       deletion,
       deletesVideo && conversionStore.cancelConversion(selection.takeId),
     ]);
+    advanceProgress();
+  }
+
+  /** Lets every deletion of the batch end before it rejects. */
+  async function deleteBatch(selections: MediaSelection[]): Promise<void> {
+    const deletions = selections.map(deleteSelection);
+    await Promise.allSettled(deletions);
+    await Promise.all(deletions);
   }
 
   /** Call after the user has confirmed. Resolves with whether everything was deleted. */
@@ -91,9 +102,8 @@ export function createMediaActionStore({
         noticeStore.showNotice(DELETION_DECLINED_NOTICE);
         return false;
       }
-      for (const selection of selections) {
-        await deleteSelection(selection);
-        advanceProgress();
+      for (let index = 0; index < selections.length; index += DELETION_BATCH_SIZE) {
+        await deleteBatch(selections.slice(index, index + DELETION_BATCH_SIZE));
       }
       return true;
     } catch (error) {

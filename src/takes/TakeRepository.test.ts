@@ -141,6 +141,18 @@ describe('writing', () => {
     expect(listIds(repository)).toEqual(expectedIds);
   });
 
+  it('rejects every removal that shares a failed storage call', async () => {
+    const { keyValueStore, repository } = await loadRepository([1, 2]);
+    rejectNextCall(keyValueStore, 'removeItems');
+
+    const removals = [1, 2].map((minute) => repository.removeRecord(buildRecordAt(minute)));
+
+    expect(await Promise.allSettled(removals)).toMatchObject([
+      { status: 'rejected' },
+      { status: 'rejected' },
+    ]);
+  });
+
   it('refuses to update a removed take', async () => {
     const { repository } = await loadRepository([1]);
     await repository.removeRecord(buildRecordAt(1));

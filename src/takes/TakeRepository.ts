@@ -6,7 +6,7 @@ import type { KeyValueStore } from '@/services/KeyValueStore';
 import { parseStoredJson } from './parseStoredJson';
 import { getTakeTimestamp } from './paths';
 import { RecordIndex } from './RecordIndex';
-import { omitRecord, upsertRecords } from './recordList';
+import { omitRecords, upsertRecords } from './recordList';
 import { takeRecordSchema, type TakeRecord } from './schema';
 import { getTakeIdFromKey, getTakeKey, isTakeKey } from './takeKey';
 
@@ -33,6 +33,8 @@ export class TakeRepository {
     byTimestamp: new RecordIndex(({ take }) => [getTakeTimestamp(take)]),
   };
   private readonly writeMutex = new Mutex();
+  private readonly queuedRemovals: TakeRecord[] = [];
+  private nextRemoval: Promise<void> | null = null;
 
   constructor(private readonly keyValueStore: KeyValueStore) {}
 
@@ -82,12 +84,19 @@ export class TakeRepository {
     });
   }
 
+  /** Removals that wait together share one call, because each call rewrites every key on iOS. */
   removeRecord(record: TakeRecord): Promise<void> {
-    return this.writeMutex.runExclusive(async () => {
-      await this.keyValueStore.removeItem(getTakeKey(record.take));
-      this.cacheRecord(record.take.id, undefined);
-      this.store.setState(({ records }) => ({ records: omitRecord(records, record) }));
-    });
+    this.queuedRemovals.push(record);
+    this.nextRemoval ??= this.writeMutex.runExclusive(() => this.removeQueuedRecords());
+    return this.nextRemoval;
+  }
+
+  private async removeQueuedRecords(): Promise<void> {
+    const removedRecords = this.queuedRemovals.splice(0);
+    this.nextRemoval = null;
+    await this.keyValueStore.removeItems(removedRecords.map(({ take }) => getTakeKey(take)));
+    for (const { take } of removedRecords) this.cacheRecord(take.id, undefined);
+    this.store.setState(({ records }) => ({ records: omitRecords(records, removedRecords) }));
   }
 
   /** Validates first: an invalid record would be unreadable at the next launch. */

@@ -31,13 +31,14 @@ export function upsertRecords(
   return result;
 }
 
-export function omitRecord(
+export function omitRecords(
   records: readonly TakeRecord[],
-  record: TakeRecord,
+  omittedRecords: TakeRecord[],
 ): readonly TakeRecord[] {
-  const index = findSortedIndex(records, record);
-  if (records[index]?.take.id !== record.take.id) return records;
   const result = records.slice();
-  result.splice(index, 1);
+  for (const record of omittedRecords) {
+    const index = findSortedIndex(result, record);
+    if (result[index]?.take.id === record.take.id) result.splice(index, 1);
+  }
   return result;
 }

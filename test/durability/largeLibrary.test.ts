@@ -88,6 +88,17 @@ it('imports a file by reading at most 20 of 1,200 records', async () => {
   expect(readRecords.size).toBeLessThanOrEqual(20);
 });
 
+it('removes the records of 500 takes in at most 100 storage calls', async () => {
+  const { app, callNames } = await loadTakes(500);
+  const selections = listRecords(app).map(({ take }) => ({ takeId: take.id }));
+
+  await app.mediaActionStore.deleteMedia(selections, 'keep');
+
+  expect(app.services.storage.entries.size).toBe(0);
+  const removalCalls = callNames.filter((name) => name === 'keyValueStore.removeItems');
+  expect(removalCalls.length).toBeLessThanOrEqual(100);
+});
+
 describe('a launch', () => {
   it('makes the same calls for 5,000 takes as for 12, apart from batch reads', async () => {
     const listOtherCalls = async (takeCount) =>

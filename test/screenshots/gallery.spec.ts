@@ -91,8 +91,8 @@ captureState('gallery-deletion-prompt', async (page) => {
 captureState('gallery-deletion-progress', async (page) => {
   await openFilter(page, 'All');
   await page.evaluate(() => {
-    const results = [Promise.resolve(), new Promise<void>(() => {})];
-    fakeServices.keyValueStore.removeItem = () => results.shift()!;
+    const pendingResults = [new Promise<void>(() => {})];
+    fakeServices.fileStore.deleteDirectory = async () => pendingResults.shift();
   });
   await selectCells(page, [0, 1]);
   await pressButton(page, 'Delete');

@@ -19,6 +19,6 @@ export function createKeyValueStore(): KeyValueStore {
         (error) => getItemsSeparately(keys, error),
       ),
     setItem: (key, value) => AsyncStorage.setItem(key, value),
-    removeItem: (key) => AsyncStorage.removeItem(key),
+    removeItems: (keys) => AsyncStorage.multiRemove(keys),
   };
 }

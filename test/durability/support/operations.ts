@@ -3,6 +3,7 @@ import { advanceTime } from '../../support/fakeClock';
 import {
   getRecord,
   launchStores,
+  listRecords,
   recordTake,
   relaunchStores,
   startTake,
@@ -104,11 +105,15 @@ export const OPERATIONS: Operation[] = [
     expectedMethodNames: ['convertToRec709', 'moveFile', 'createAsset', 'locateAsset'],
   },
   {
-    name: 'deleting a take',
+    name: 'deleting two of three takes',
     settings: { saveTarget: 'both' },
-    prepareApp: prepareFinishedTakes,
-    startOperation: (app) => requestTakeDeletion(app, getRecord(app), 'delete'),
-    expectedMethodNames: ['deleteAssets', 'deleteFile', 'deleteDirectory', 'removeItem'],
+    async prepareApp(options) {
+      const app = await prepareFinishedTakes(options);
+      await recordTake(app);
+      return app;
+    },
+    startOperation: (app) => requestTakeDeletion(app, listRecords(app).slice(0, 2), 'delete'),
+    expectedMethodNames: ['deleteAssets', 'deleteFile', 'deleteDirectory', 'removeItems'],
   },
   {
     name: 'deleting one file',

@@ -28,7 +28,7 @@ const REJECTABLE_CALL_NAMES = [
   ),
   ...['probeVideo', 'createThumbnail', 'convertToRec709'].map((name) => `mediaProcessor.${name}`),
   ...['getFileInfo', 'listDirectory', 'moveFile', 'deleteFile'].map((name) => `fileStore.${name}`),
-  ...['setItem', 'removeItem'].map((name) => `keyValueStore.${name}`),
+  ...['setItem', 'removeItems'].map((name) => `keyValueStore.${name}`),
   ...['createAsset', 'locateAsset'].map((name) => `photoLibrary.${name}`),
 ];
 
@@ -71,8 +71,12 @@ const ACTIONS: Record<string, Action> = {
   cancelConversion: createTakeAction(2, (app, { takeId }) =>
     app.conversionStore.cancelConversion(takeId),
   ),
-  deleteTake: createTakeAction(1, (app, { record, libraryCopies }) =>
-    requestTakeDeletion(app, record, libraryCopies),
+  deleteTakeAndOlderTakes: createTakeAction(1, (app, { record, libraryCopies }) =>
+    requestTakeDeletion(
+      app,
+      listRecords(app).slice(listRecords(app).indexOf(record)),
+      libraryCopies,
+    ),
   ),
   deleteFile: createTakeAction(
     3,

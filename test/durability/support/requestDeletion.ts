@@ -11,12 +11,15 @@ function allowFileDeletion({ services: { storage } }: TestApp, file: MediaFile):
 
 export function requestTakeDeletion(
   app: TestApp,
-  { take, files }: TakeRecord,
+  records: readonly TakeRecord[],
   libraryCopies: LibraryCopies,
 ): void {
-  app.services.storage.allowDeletion(take.directoryPath);
-  for (const file of files) allowFileDeletion(app, file);
-  void app.mediaActionStore.deleteMedia([{ takeId: take.id }], libraryCopies);
+  for (const { take, files } of records) {
+    app.services.storage.allowDeletion(take.directoryPath);
+    for (const file of files) allowFileDeletion(app, file);
+  }
+  const selections = records.map(({ take }) => ({ takeId: take.id }));
+  void app.mediaActionStore.deleteMedia(selections, libraryCopies);
 }
 
 export function requestFileDeletion(
