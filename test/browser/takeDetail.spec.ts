@@ -173,18 +173,19 @@ test('Take Detail, full screen and the still viewer pass axe', async ({ page }) 
   await expectNoAxeViolations(page);
 });
 
-test('a running conversion and the sheets of Take Detail pass axe', async ({ page }) => {
+test('a running conversion and the share prompt pass axe', async ({ page }) => {
   await openSampleTake(page, 'log');
   await page.evaluate(() => fakeServices.mediaProcessor.suspendConversion());
   await chooseOption(page, 'Both');
-  await pressButton(page, 'Save to Photos');
   await pressButton(page, 'Convert to Rec.709');
   await expectNoAxeViolations(page);
 
   await pressButton(page, 'Share');
   await expectNoAxeViolations(page);
+});
 
-  await pressSheetButton(page, 'Cancel');
+test('both deletion prompts pass axe', async ({ page }) => {
+  await openSampleTake(page, 'alsoInLibrary');
   await pressButton(page, 'Delete');
   await expectNoAxeViolations(page);
 
