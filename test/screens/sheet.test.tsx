@@ -9,6 +9,7 @@ import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { advanceTime } from '../support/renderApp';
 import { pressAndroidBack } from '../support/systemEvents';
 
 /** Has its own Back handler, as Gallery does while cells are selected. */
@@ -23,10 +24,27 @@ function SheetOwner() {
   );
 }
 
-function openSheet() {
+function SheetSequence() {
+  const [openTitle, setOpenTitle] = useState('Share');
+  return (
+    <SheetProvider>
+      <Sheet isOpen={openTitle === 'Share'} title="Share" onClose={() => {}}>
+        <Button label="Next" onPress={() => setOpenTitle('Delete')} />
+      </Sheet>
+      <Sheet isOpen={openTitle === 'Delete'} title="Delete" onClose={() => {}} />
+    </SheetProvider>
+  );
+}
+
+function renderScreen(component) {
   const services = createFakeServices();
   const wrapper = ({ children }) => <AppProvider services={services}>{children}</AppProvider>;
-  renderRouter({ index: SheetOwner }, { wrapper });
+  renderRouter({ index: component }, { wrapper });
+  return services;
+}
+
+function openSheet() {
+  const services = renderScreen(SheetOwner);
   fireEvent.press(screen.getByRole('button', { name: 'Open' }));
   return { services, title: screen.getByRole('heading', { name: 'Format' }) };
 }
@@ -43,6 +61,16 @@ it('moves the screen reader’s focus to its title once it has expanded', () => 
   fireEvent(title, 'change', 0);
 
   expect(services.accessibility.focusedView.props.children).toBe('Format');
+});
+
+it('stays mounted when an earlier sheet finishes closing', async () => {
+  renderScreen(SheetSequence);
+  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  const title = screen.getByRole('heading', { name: 'Delete' });
+
+  await advanceTime(1000);
+
+  expect(title).toBeOnTheScreen();
 });
 
 const DISMISSALS = [

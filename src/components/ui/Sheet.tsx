@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -35,6 +35,8 @@ const PORTRAIT_HEIGHT_FRACTION = 0.74;
 /** A modal bottom sheet that fits its content and scrolls when that is too tall. */
 export function Sheet(props: SheetProps) {
   const { isOpen, onClose } = props;
+  // The portal host renders an unkeyed list, where a new sheet would inherit a closing one's state.
+  const sheetId = useId();
   // The last content stays on screen while the sheet slides out, whatever its owner renders next.
   const [lastOpenProps, setLastOpenProps] = useState<SheetProps | null>(null);
   if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
@@ -51,7 +53,7 @@ export function Sheet(props: SheetProps) {
   if (!lastOpenProps) return null;
   return (
     <Portal>
-      <SheetPanel {...lastOpenProps} isOpen={isOpen} />
+      <SheetPanel key={sheetId} {...lastOpenProps} isOpen={isOpen} />
     </Portal>
   );
 }
