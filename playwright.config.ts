@@ -22,7 +22,12 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: 'test/browser' },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
-    { name: 'bench', testDir: 'bench', timeout: 3_600_000, use: { actionTimeout: 120_000 } },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      timeout: 3_600_000,
+      use: { actionTimeout: 60_000, screenshot: 'off' },
+    },
   ],
   webServer: {
     command: `npx serve build/preview --single --no-clipboard --listen tcp://localhost:${port}`,
