@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/components/AppRoot';
 
+import './browser/coveredScreens.css';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { parseScenario } from './browser/scenario';
 import type { FakeServices } from './fakes/createFakeServices';

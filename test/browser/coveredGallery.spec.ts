@@ -1,7 +1,6 @@
 import { expect, test } from './support';
 import { openGallery } from './support/gallery';
 
-// Depends on the FlashList patch in patches/, which `npm ci` applies.
 test('Gallery mounts no further cells while Take Detail covers it', async ({ page }) => {
   await openGallery(page, 200);
   await expect(page.getByText('200 takes')).toBeVisible();
