@@ -31,6 +31,7 @@ export class ServiceScheduler {
   /** Terminates the launch that received the previous services. */
   wrapServices = (services: FakeServices): Services => {
     this.currentServices = services;
+    this.runningCallNames.clear();
     const { waitForRelease } = this;
     const { captureEngine } = services;
     const addListener = captureEngine.addListener.bind(captureEngine);

@@ -1,4 +1,4 @@
-import type { MediaFile } from '@/takes/schema';
+import type { MediaFile, TakeRecord } from '@/takes/schema';
 
 import { DEFAULT_FREE_BYTES } from '../../../dev/devices/defaultFreeBytes';
 import { FakeStorage, type FakeFile } from '../../../dev/fakes/FakeStorage';
@@ -9,6 +9,8 @@ import { FakeStorage, type FakeFile } from '../../../dev/fakes/FakeStorage';
  */
 export class TrackingStorage extends FakeStorage {
   private readonly sizeBytesByContentId = new Map<string, number>();
+  /** Retains the paths that a file has been moved from, which a record may still hold. */
+  private readonly contentIdByPath = new Map<string, string>();
   private readonly deletedPrefixes: string[] = [];
 
   constructor() {
@@ -19,6 +21,7 @@ export class TrackingStorage extends FakeStorage {
     if (!file.media || path.includes('/.')) return super.writeFile(path, file);
     const contentId = file.contentId ?? path;
     this.sizeBytesByContentId.set(contentId, file.sizeBytes);
+    this.contentIdByPath.set(path, contentId);
     super.writeFile(path, { ...file, contentId });
   }
 
@@ -26,9 +29,16 @@ export class TrackingStorage extends FakeStorage {
     return [this.files.get(localPath), this.assets.get(photoLibraryId)].filter(Boolean);
   }
 
-  /** `prefix` is the content id of a file, or the directory of a take, that the user deletes. */
-  allowDeletion(prefix: string): void {
-    this.deletedPrefixes.push(prefix);
+  /** Exempts a file that the user deletes from the expected contents. */
+  allowFileDeletion({ localPath, photoLibraryId }: MediaFile): void {
+    const contentId =
+      this.contentIdByPath.get(localPath) ?? this.assets.get(photoLibraryId)?.contentId;
+    if (contentId) this.deletedPrefixes.push(contentId);
+  }
+
+  allowTakeDeletion({ take, files }: TakeRecord): void {
+    this.deletedPrefixes.push(take.directoryPath);
+    for (const file of files) this.allowFileDeletion(file);
   }
 
   listExpectedContents(): { contentId: string; sizeBytes: number }[] {

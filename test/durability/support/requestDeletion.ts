@@ -4,20 +4,12 @@ import type { TestApp } from '../../support/launchStores';
 
 type LibraryCopies = 'keep' | 'delete';
 
-/** Exempts the file from the `TrackingStorage`'s expected contents. */
-function allowFileDeletion({ services: { storage } }: TestApp, file: MediaFile): void {
-  for (const { contentId } of storage.listCopies(file)) storage.allowDeletion(contentId);
-}
-
 export function requestTakeDeletion(
   app: TestApp,
   records: readonly TakeRecord[],
   libraryCopies: LibraryCopies,
 ): void {
-  for (const { take, files } of records) {
-    app.services.storage.allowDeletion(take.directoryPath);
-    for (const file of files) allowFileDeletion(app, file);
-  }
+  for (const record of records) app.services.storage.allowTakeDeletion(record);
   const selections = records.map(({ take }) => ({ takeId: take.id }));
   void app.mediaActionStore.deleteMedia(selections, libraryCopies);
 }
@@ -27,7 +19,7 @@ export function requestFileDeletion(
   file: MediaFile,
   libraryCopies: LibraryCopies,
 ): void {
-  allowFileDeletion(app, file);
+  app.services.storage.allowFileDeletion(file);
   void app.mediaActionStore.deleteMedia(
     [{ takeId: file.takeId, fileIds: [file.id] }],
     libraryCopies,
