@@ -1,13 +1,7 @@
 import { findLocalUri } from './locateFile';
 import { createMediaFile, probeMedia, type MediaProbe } from './mediaFile';
 import { parseMediaName, parseTimestamp } from './mediaName';
-import {
-  buildTakeDirectoryPath,
-  getFileName,
-  getParentPath,
-  getTakeTimestamp,
-  parseTakeId,
-} from './paths';
+import { buildTakeDirectoryPath, getFileName, getParentPath, parseTakeId } from './paths';
 import { SCHEMA_VERSION, type MediaFile, type Take } from './schema';
 import type { TakeContext } from './TakeContext';
 import {
