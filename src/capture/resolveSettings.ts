@@ -93,3 +93,9 @@ export function resolveSettings(
     changedKeys: FITTED_KEYS.filter((key) => settings[key] !== saved[key]),
   };
 }
+
+/** Removes from `changedKeys` each setting that already has its fitted value in `current`. */
+export function omitAppliedChanges(setup: CaptureSetup, current: Settings): CaptureSetup {
+  const changedKeys = setup.changedKeys.filter((key) => setup.settings[key] !== current[key]);
+  return { ...setup, changedKeys };
+}

@@ -119,6 +119,60 @@ describe('the front camera', () => {
     expect(getSetup(app).settings.lastMode).toBe('single');
     expect(listNotices(app)).toMatchObject([{ title: 'Switched to Single lens' }]);
   });
+
+  it('returns to dual-lens mode on the way back', async () => {
+    const app = await launchStores({ settings: { lastMode: 'dual' } });
+    app.setupStore.switchCamera();
+
+    app.setupStore.switchCamera();
+
+    expect(getSetup(app).settings.lastMode).toBe('dual');
+  });
+});
+
+describe('settings that the front camera lacks', () => {
+  const REAR_SETTINGS = { fps: 60, logEnabled: true, stabilization: 'cinematicExtended' };
+
+  async function switchToFrontCamera() {
+    const lastFormatIds = { wide: 'wide-3840x2160' };
+    const app = await launchStores({ settings: { ...REAR_SETTINGS, lastFormatIds } });
+    app.setupStore.switchCamera();
+    await flushWork();
+    return app;
+  }
+
+  it('are adjusted with a notice', async () => {
+    const app = await switchToFrontCamera();
+
+    expect(getSetup(app).settings).toMatchObject({ fps: 30, logEnabled: false });
+    expect(listNotices(app)).toMatchObject([{ title: 'Log is off' }]);
+  });
+
+  it('are not announced again when another setting changes', async () => {
+    const app = await switchToFrontCamera();
+    app.noticeStore.dismissNotice(listNotices(app)[0]);
+
+    app.setupStore.changeSettings({ saveTarget: 'app' });
+
+    expect(listNotices(app)).toEqual([]);
+  });
+
+  it('return with the rear camera after another setting has changed', async () => {
+    const app = await switchToFrontCamera();
+    app.setupStore.changeSettings({ saveTarget: 'app' });
+
+    app.setupStore.switchCamera();
+
+    expect(getSetup(app).settings).toMatchObject(REAR_SETTINGS);
+  });
+
+  it('return with the rear camera after a relaunch', async () => {
+    const app = await relaunchStores(await switchToFrontCamera());
+
+    app.setupStore.switchCamera();
+
+    expect(getSetup(app).settings).toMatchObject(REAR_SETTINGS);
+  });
 });
 
 it('plans the sideways sizes once gravity says that the phone is sideways', async () => {

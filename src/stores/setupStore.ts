@@ -4,7 +4,12 @@ import type { CaptureFormat } from '@/capture/captureFormat';
 import { buildCapturePlan } from '@/capture/capturePlan';
 import { buildFormatCatalog, type FormatCatalog } from '@/capture/formatCatalog';
 import { detectDeviceOrientation, type DeviceOrientation } from '@/capture/orientation';
-import { resolveFormat, resolveSettings, type CaptureSetup } from '@/capture/resolveSettings';
+import {
+  omitAppliedChanges,
+  resolveFormat,
+  resolveSettings,
+  type CaptureSetup,
+} from '@/capture/resolveSettings';
 import type { CaptureMode, Settings } from '@/capture/settings';
 import type { CaptureEngine } from '@/services/CaptureEngine';
 import type { Gravity } from '@/services/MotionSensor';
@@ -66,18 +71,25 @@ export function createSetupStore({
     if (store.getState().setup) return;
     const caps = await captureEngine.getCaps();
     const device = { caps, catalog: buildFormatCatalog(caps) };
-    const setup = resolveSetup(settingsStore.getState(), device);
-    updateState({ device, setup });
-    if (setup?.changedKeys.length) changeSettings({});
+    updateState({ device, setup: resolveSetup(settingsStore.getState(), device) });
   }
 
+  /**
+   * Saves `changes` and the adjustments that they cause. The adjustments for another lens are not
+   * saved, so that switching back restores the frame rate, stabilization and log.
+   */
   function changeSettings(changes: Partial<Settings>): void {
     if (isLocked()) return;
-    const requested = { ...settingsStore.getState(), ...changes };
-    const setup = resolveSetup(requested, store.getState().device);
-    settingsStore.updateState(setup?.settings ?? requested);
+    const { device, setup: previous } = store.getState();
+    const resolved = resolveSetup({ ...settingsStore.getState(), ...changes }, device);
+    if (!previous || !resolved) return settingsStore.updateState(changes);
+
+    const setup = omitAppliedChanges(resolved, previous.settings);
+    const savedKeys = setup.format.lens === previous.format.lens ? setup.changedKeys : [];
+    const adjustments = Object.fromEntries(savedKeys.map((key) => [key, setup.settings[key]]));
+    settingsStore.updateState({ ...changes, ...adjustments });
     updateState({ setup });
-    if (setup) noticeStore.showNotice(createSettingsChangeNotice(setup));
+    noticeStore.showNotice(createSettingsChangeNotice(setup));
   }
 
   function selectFormat({ lens, id }: CaptureFormat): void {
@@ -96,10 +108,7 @@ export function createSetupStore({
     const settings = store.getState().setup?.settings;
     if (isLocked() || !settings) return;
     if (settings.lastMode === 'dual') noticeStore.showNotice(SETTINGS_NOTICES.switchedToSingleLens);
-    changeSettings({
-      lastMode: 'single',
-      cameraFacing: settings.cameraFacing === 'front' ? 'back' : 'front',
-    });
+    changeSettings({ cameraFacing: settings.cameraFacing === 'front' ? 'back' : 'front' });
   }
 
   function applyGravity(gravity: Gravity): void {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { CaptureFormat, FormatLens } from '@/capture/captureFormat';
 import { getOrientation } from '@/capture/orientation';
-import { resolveSettings } from '@/capture/resolveSettings';
+import { omitAppliedChanges, resolveSettings } from '@/capture/resolveSettings';
 import { Sheet } from '@/components/ui/Sheet';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useStores } from '@/hooks/useStores';
@@ -19,9 +19,10 @@ const TITLES: Record<FormatLens, string> = {
 };
 
 export function FormatPicker({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
-  const { setupStore } = useStores();
+  const { settingsStore, setupStore } = useStores();
   const haptics = useHaptics();
   const { device, setup, deviceOrientation } = useStore(setupStore);
+  const savedSettings = useStore(settingsStore);
   if (!device || !setup) return null;
 
   function selectFormat(format: CaptureFormat) {
@@ -43,7 +44,10 @@ export function FormatPicker({ isOpen, onClose }: { isOpen: boolean; onClose: ()
         {device.catalog[setup.format.lens].map((format) => (
           <FormatRow
             key={format.id}
-            setup={resolveSettings(setup.settings, format, device.caps)}
+            setup={omitAppliedChanges(
+              resolveSettings(savedSettings, format, device.caps),
+              setup.settings,
+            )}
             currentOrientation={orientation}
             isSelected={format.id === setup.format.id}
             onSelect={() => selectFormat(format)}
