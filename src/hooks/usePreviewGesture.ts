@@ -58,5 +58,5 @@ export function usePreviewGesture(outputKind: OutputKind, width: number, height:
     .onStart(() => controlStore.beginCropDrag(outputKind))
     .onUpdate(({ translationX, translationY }) => dragCrop(translationX, translationY));
 
-  return Gesture.Race(reframePan, exposurePan, lockPress, focusTap);
+  return Gesture.Race(reframePan, Gesture.Simultaneous(exposurePan, lockPress), focusTap);
 }

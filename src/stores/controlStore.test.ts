@@ -116,6 +116,16 @@ describe('focus', () => {
     expect(getSession(app).getMetering('horizontal').focusPoint).not.toBeNull();
   });
 
+  it('unlocks with a notice when the preview restarts', async () => {
+    const app = await launchStores();
+    await app.controlStore.setFocusTarget('vertical', CENTER, true);
+
+    await app.previewStore.restartPreview();
+
+    expect(app.controlStore.getState().focusTarget.isLocked).toBe(false);
+    expect(listNotices(app)).toMatchObject([{ title: 'Focus and exposure are unlocked' }]);
+  });
+
   it('becomes automatic again on reset', async () => {
     const app = await launchStores();
     await app.controlStore.setFocusTarget('vertical', CENTER, true);
@@ -159,6 +169,19 @@ describe('exposure bias', () => {
     await app.controlStore.adjustExposureBias('vertical', 1);
 
     expect(getSession(app).getMetering('vertical').exposureBiasEv).toBe(0);
+  });
+
+  it.each([
+    ['a lock', (app) => app.controlStore.setFocusTarget('vertical', CENTER, true)],
+    ['a restart of the preview', (app) => app.previewStore.restartPreview()],
+  ])('survives %s', async (_event, causeEvent) => {
+    const app = await launchStores();
+    await app.controlStore.setFocusTarget('vertical', CENTER, false);
+    await app.controlStore.adjustExposureBias('vertical', -0.5);
+
+    await causeEvent(app);
+
+    expect(getSession(app).getMetering('vertical').exposureBiasEv).toBe(-0.5);
   });
 
   it('returns to zero on the next tap', async () => {

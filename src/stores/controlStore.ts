@@ -6,6 +6,7 @@ import { mapPreviewPointToSensor } from '@/capture/coordinates';
 import { createOutputPair, type OutputPair } from '@/capture/outputPair';
 import { translateCropRect } from '@/capture/reframe';
 import type { CaptureEngine } from '@/services/CaptureEngine';
+import { SETTINGS_NOTICES } from '@/text/notices/settingsNotices';
 import {
   type CapturePlan,
   type NormalizedPoint,
@@ -121,7 +122,19 @@ export function createControlStore({
     );
   }
 
-  /** A camera that cannot lock only focuses. */
+  function applyFocusTarget(target: FocusTarget): Promise<void> {
+    const { outputKind, sensorPoint, biasEv, isLocked } = target;
+    const previous = store.getState().focusTarget;
+    const changesCamera = previous && getCamera(previous.outputKind) !== getCamera(outputKind);
+    return applyControl('focusTarget', target, 'Couldn’t focus there', async () => {
+      if (changesCamera) await captureEngine.resetFocus();
+      await captureEngine.setExposureBias(outputKind, biasEv);
+      if (isLocked) await captureEngine.lockFocusPoint(outputKind, sensorPoint);
+      else await captureEngine.setFocusPoint(outputKind, sensorPoint);
+    });
+  }
+
+  /** A lock keeps the exposure bias, and a tap clears it. A camera that cannot lock only focuses. */
   async function setFocusTarget(
     outputKind: OutputKind,
     previewPoint: NormalizedPoint,
@@ -131,16 +144,8 @@ export function createControlStore({
     if (!plan) return;
     const sensorPoint = mapPreviewPointToSensor(previewPoint, plan[outputKind]);
     const isLocked = shouldLock && getCamera(outputKind)?.supportsLock === true;
-    const previousTarget = store.getState().focusTarget;
-    const changesCamera =
-      previousTarget && plan[previousTarget.outputKind].cameraId !== plan[outputKind].cameraId;
-    const target = { outputKind, sensorPoint, biasEv: 0, isLocked };
-    await applyControl('focusTarget', target, 'Couldn’t focus there', async () => {
-      if (changesCamera) await captureEngine.resetFocus();
-      else await captureEngine.setExposureBias(outputKind, 0);
-      if (isLocked) await captureEngine.lockFocusPoint(outputKind, sensorPoint);
-      else await captureEngine.setFocusPoint(outputKind, sensorPoint);
-    });
+    const biasEv = isLocked ? (store.getState().focusTarget?.biasEv ?? 0) : 0;
+    await applyFocusTarget({ outputKind, sensorPoint, biasEv, isLocked });
   }
 
   /** Does nothing until the output has a focus target. */
@@ -198,9 +203,13 @@ export function createControlStore({
 
   /** Call after the cameras have restarted: the engine has then reset its controls. */
   async function restoreControls(): Promise<void> {
-    const { zoomFactor } = store.getState();
+    const { zoomFactor, focusTarget } = store.getState();
     store.setState({ zoomFactor: 1, isTorchEnabled: false, focusTarget: null });
     await setZoom(zoomFactor);
+    if (!focusTarget) return;
+    // Locking again would fix focus and exposure on whatever the camera faces at this moment.
+    if (focusTarget.isLocked) noticeStore.showNotice(SETTINGS_NOTICES.lockReleased);
+    await applyFocusTarget({ ...focusTarget, isLocked: false });
   }
 
   return {

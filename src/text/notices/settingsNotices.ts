@@ -14,6 +14,11 @@ export const SETTINGS_NOTICES = {
     title: 'Switched to the rear cameras',
     message: 'Dual lens uses the main and ultra-wide cameras.',
   },
+  lockReleased: {
+    kind: 'info',
+    title: 'Focus and exposure are unlocked',
+    message: 'Hold a preview to lock them again.',
+  },
   saveFailed: {
     kind: 'error',
     title: 'Couldn’t save your settings',
