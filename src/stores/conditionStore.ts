@@ -22,9 +22,12 @@ export function selectIsStorageLow({ secondsLeft }: ConditionState): boolean {
   return secondsLeft !== null && secondsLeft < LOW_STORAGE_SECONDS;
 }
 
-/** True while a new take would be refused. */
 export function selectIsStorageFull({ freeBytes }: ConditionState): boolean {
   return freeBytes !== null && freeBytes < START_THRESHOLD_BYTES;
+}
+
+export function selectIsRecordingRefused(state: ConditionState): boolean {
+  return selectIsStorageFull(state) || state.thermalState === 'critical';
 }
 
 /** Tracks the two conditions that can end a take: free storage and temperature. */

@@ -88,6 +88,7 @@ export function createStores(services: Services) {
   });
   const triggerStore = createTriggerStore({
     captureEngine,
+    conditionStore,
     preferenceStore,
     previewStore,
     recorder,

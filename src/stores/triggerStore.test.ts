@@ -1,12 +1,12 @@
 import { advanceTime, flushWork } from '../../test/support/fakeClock';
-import { getRecord, launchStores, startTake } from '../../test/support/launchStores';
+import { getRecord, launchStores, listNotices, startTake } from '../../test/support/launchStores';
 
 function getPhase(app) {
   return app.recordingStore.getState().phase;
 }
 
-async function launchWithCountdown(countdownSeconds) {
-  const app = await launchStores();
+async function launchWithCountdown(countdownSeconds, options) {
+  const app = await launchStores(options);
   app.preferenceStore.updateState({ countdownSeconds });
   await app.triggerStore.toggleRecording();
   return app;
@@ -51,6 +51,13 @@ describe('a countdown', () => {
     await advanceTime(4000);
 
     expect(startRecording).not.toHaveBeenCalled();
+  });
+
+  it('is skipped, with the refusal, when storage is full', async () => {
+    const app = await launchWithCountdown(10, { freeBytes: 450_000_000 });
+
+    expect(app.triggerStore.getState().countdownSecondsLeft).toBeNull();
+    expect(listNotices(app)).toMatchObject([{ title: 'Couldn’t start recording' }]);
   });
 
   it('continues through a switch to the front camera', async () => {

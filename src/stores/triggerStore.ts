@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Preferences } from '@/capture/preferences';
 import type { CaptureEngine } from '@/services/CaptureEngine';
 
+import { selectIsRecordingRefused, type ConditionStore } from './conditionStore';
 import type { PreviewStore } from './previewStore';
 import type { Recorder } from './recorder';
 import { selectIsTakeActive, type RecordingStore } from './recordingStore';
@@ -15,6 +16,7 @@ interface TriggerState {
 
 interface TriggerDependencies {
   captureEngine: CaptureEngine;
+  conditionStore: ConditionStore;
   preferenceStore: StoreView<Preferences>;
   previewStore: PreviewStore;
   recorder: Recorder;
@@ -24,6 +26,7 @@ interface TriggerDependencies {
 /** Turns a press of the record button or a hardware button into a countdown, a start or a stop. */
 export function createTriggerStore({
   captureEngine,
+  conditionStore,
   preferenceStore,
   previewStore,
   recorder,
@@ -51,7 +54,10 @@ export function createTriggerStore({
   async function toggleRecording(): Promise<void> {
     if (selectIsTakeActive(recordingStore.getState())) return recorder.stopRecording();
     if (store.getState().countdownSecondsLeft !== null) return clearCountdown();
-    if (isPreviewAvailable()) return runCountdown(preferenceStore.getState().countdownSeconds);
+    if (!isPreviewAvailable()) return;
+    // The refusal must appear before the user has walked into the shot.
+    if (selectIsRecordingRefused(conditionStore.getState())) return recorder.startRecording();
+    return runCountdown(preferenceStore.getState().countdownSeconds);
   }
 
   previewStore.subscribe(() => {
