@@ -4,8 +4,8 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { pressControl } from '../support/cameraActions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
-async function renderFormatPicker(settings = {}) {
-  const services = createFakeServices({ permissions: 'granted' });
+async function renderFormatPicker(settings = {}, device = 'all-capabilities') {
+  const services = createFakeServices({ permissions: 'granted', device });
   services.storage.entries.set('settings', JSON.stringify(settings));
   const app = await renderApp({ services });
   await pressControl(app.user, 'button', 'Choose format');
@@ -51,6 +51,18 @@ it('says which settings a format would turn off', async () => {
   await renderFormatPicker({ stabilization: 'standard', logEnabled: true });
 
   expect(getRow('3264×2448')).toHaveTextContent(/Turns stabilization off · Turns log off/);
+});
+
+it('says that a format would lower the frame rate', async () => {
+  await renderFormatPicker({ fps: 60, lastFormatIds: { wide: 'wide-3840x2160' } });
+
+  expect(getRow('4032×3024')).toHaveTextContent(/Changes to 30 fps/);
+});
+
+it('says when the encoder limits the sizes', async () => {
+  await renderFormatPicker({}, 'galaxy-a51');
+
+  expect(getRow('4000×3000')).toHaveTextContent(/Scaled to what this phone can encode/);
 });
 
 it('applies the selected format and returns to Camera', async () => {

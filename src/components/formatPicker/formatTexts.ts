@@ -24,14 +24,16 @@ export function describeAbilities(format: CaptureFormat): string {
   ].join(' · ');
 }
 
-/** Says how the current settings affect this format, and which of them it would turn off. */
+/** Says what reduces this format's sizes, and which settings it would change. */
 export function describeEffects({ format, settings, changedKeys }: CaptureSetup): string[] {
   const { stabilization } = settings;
   const cropPct = format.stabilizationModes.find(({ mode }) => mode === stabilization)?.cropPct;
   const effects: string[] = [];
+  if (format.encoderFit.scale < 1) effects.push('Scaled to what this phone can encode');
   if (cropPct)
     effects.push(`Sizes after the ≈${cropPct}% ${STABILIZATION_LABELS[stabilization]} crop`);
   else if (changedKeys.includes('stabilization')) effects.push('Turns stabilization off');
   if (changedKeys.includes('logEnabled')) effects.push('Turns log off');
+  if (changedKeys.includes('fps')) effects.push(`Changes to ${settings.fps} fps`);
   return effects;
 }
