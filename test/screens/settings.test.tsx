@@ -175,6 +175,14 @@ describe('without library access', () => {
     expect(getOption('App folder')).toBeChecked();
   });
 
+  it('a press on App folder stores it', async () => {
+    const { services, user } = await openSettings({ permissions });
+
+    await user.press(getOption('App folder'));
+
+    expect(JSON.parse(services.storage.entries.get('settings')).saveTarget).toBe('app');
+  });
+
   it('the stored target returns with the access', async () => {
     const { services } = await openSettings({ permissions, settings: { saveTarget: 'photos' } });
     services.permissions.setStatus('library', 'granted');

@@ -16,8 +16,9 @@ import type { SectionProps } from './SectionProps';
 const NO_ACCESS_TEXT = 'Photos access is off';
 
 function describeSaveTarget(saveTarget: SaveTarget, library: PermissionStatus) {
-  if (saveTarget === 'both') return 'Takes go to both the app folder and Photos.';
   if (saveTarget === 'app') return undefined;
+  if (!hasAccess(library)) return 'Tap App folder to turn off the reminder after each take.';
+  if (saveTarget === 'both') return 'Takes go to both the app folder and Photos.';
   return library.state === 'addOnly'
     ? 'Tallwide can add to Photos but not read it, so it keeps its own copy too.'
     : 'Takes move to Photos, and still play in Gallery.';
@@ -38,7 +39,7 @@ export function SavingSection({
     : { label: 'Turn on', onPress: permissionStore.openSystemSettings };
 
   return (
-    <Section label="Saving" note={describeSaveTarget(effectiveTarget, library)}>
+    <Section label="Saving" note={describeSaveTarget(savedTarget, library)}>
       <RowGroup>
         <ChoiceRow
           label="Save to"

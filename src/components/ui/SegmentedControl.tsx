@@ -19,6 +19,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value;
+  /** Also called for the selected option, which may differ from the stored one. */
   onChange: (value: Value) => void;
   disabled?: boolean;
   /** Use `surfaceRaised` on a card or sheet. */
@@ -44,8 +45,7 @@ export function SegmentedControl<Value extends string | number>({
   const haptics = useHaptics();
 
   function selectValue(nextValue: Value) {
-    if (nextValue === value) return;
-    haptics.playFeedback('selection');
+    if (nextValue !== value) haptics.playFeedback('selection');
     onChange(nextValue);
   }
 
