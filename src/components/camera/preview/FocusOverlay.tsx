@@ -27,6 +27,7 @@ export function FocusOverlay({ outputKind, size }: { outputKind: OutputKind; siz
 
   const { sensorPoint, biasEv, isLocked } = target;
   const { square, slider, label } = computeFocusLayout(sensorPoint, output, size);
+  const isCompact = isCompactPreview(size);
   return (
     <>
       <View style={[styles.part, square]}>
@@ -35,8 +36,8 @@ export function FocusOverlay({ outputKind, size }: { outputKind: OutputKind; siz
       <View style={[styles.part, slider]}>
         <ExposureSlider outputKind={outputKind} biasEv={biasEv} height={slider.height} />
       </View>
-      {(isLocked || biasEv !== 0) && (
-        <View style={[styles.part, styles.label, isCompactPreview(size) ? styles.corner : label]}>
+      {(biasEv !== 0 || (isLocked && !isCompact)) && (
+        <View style={[styles.part, styles.label, isCompact ? styles.corner : label]}>
           <Badge
             variant="overlayAccent"
             label={biasEv === 0 ? 'Locked' : formatExposureBias(biasEv)}

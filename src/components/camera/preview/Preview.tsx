@@ -59,12 +59,14 @@ export function Preview({ outputKind, size }: PreviewProps) {
         <Guides outputKind={outputKind} size={size} />
         <StartingCover outputKind={outputKind} />
         <ShutterBlink />
-        <CountdownOverlay size={size} />
         <SizeLabel outputKind={outputKind} />
         <PreviewBorder />
       </View>
       {isPreviewRunning && isReframing && <ReframeOverlay outputKind={outputKind} size={size} />}
       {isPreviewRunning && !isReframing && <FocusOverlay outputKind={outputKind} size={size} />}
+      <View style={[StyleSheet.absoluteFill, styles.passiveOverlays]}>
+        <CountdownOverlay size={size} />
+      </View>
     </View>
   );
 }

@@ -23,14 +23,15 @@ export function MicrophoneReadout({ variant }: ReadoutVariantProps) {
     return (
       <Readout
         variant={variant}
-        label={input?.isBuiltIn === false ? inputName : 'Mic'}
+        label={warning?.text ?? (input?.isBuiltIn === false ? inputName : 'Mic')}
+        labelColor={warning?.color}
         description={description}
         style={styles.row}
       >
         <View>
           {/* A blank line keeps this readout as tall as its neighbors at any text size. */}
-          <ReadoutValue color={warning?.color}>{warning?.text ?? '\u00A0'}</ReadoutValue>
-          {!warning && <AudioMeter segmentCount={11} style={StyleSheet.absoluteFill} />}
+          <ReadoutValue>{'\u00A0'}</ReadoutValue>
+          <AudioMeter segmentCount={11} style={StyleSheet.absoluteFill} />
         </View>
       </Readout>
     );

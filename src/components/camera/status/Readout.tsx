@@ -11,12 +11,20 @@ export interface ReadoutVariantProps {
 
 interface ReadoutProps extends PropsWithChildren<ReadoutVariantProps> {
   label: string;
+  labelColor?: ColorName;
   /** The label and the value in full, for a screen reader. */
   description: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Readout({ variant, label, description, style, children }: ReadoutProps) {
+export function Readout({
+  variant,
+  label,
+  labelColor = 'textSecondary',
+  description,
+  style,
+  children,
+}: ReadoutProps) {
   return (
     <View
       accessible
@@ -24,7 +32,7 @@ export function Readout({ variant, label, description, style, children }: Readou
       aria-label={description}
       style={[variant === 'strip' ? styles.inline : styles.stacked, style]}
     >
-      <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.label}>
+      <Text variant="label" color={labelColor} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {children}
