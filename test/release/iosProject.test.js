@@ -66,3 +66,11 @@ it('requires the full screen, without which an iPad ignores orientation locks', 
 it('is dark only', () => {
   expect(readPlist('Info.plist').UIUserInterfaceStyle).toBe('Dark');
 });
+
+it('adopts the scene life cycle, without which a build by Xcode 27 crashes at launch', () => {
+  const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
