@@ -46,6 +46,15 @@ describe('a tool that the device lacks', () => {
   });
 });
 
+it.each(['Torch', 'Reframe'])(
+  'enables the native view of %s once the camera runs',
+  async (name) => {
+    await renderApp();
+
+    expect(screen.getByRole('switch', { name }).props.accessibilityState.disabled).toBe(false);
+  },
+);
+
 describe('a gesture', () => {
   it('raises the exposure by 1 EV over 80 pt after a tap', async () => {
     await renderApp();

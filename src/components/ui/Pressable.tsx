@@ -15,15 +15,24 @@ export interface PressableProps extends Omit<NativePressableProps, 'style'> {
 }
 
 /** The base of every control: a button of at least 44 pt with pressed and disabled states. */
-export function Pressable({ style, dimsWhenDisabled = true, ...props }: PressableProps) {
+export function Pressable({
+  style,
+  disabled = false,
+  dimsWhenDisabled = true,
+  ...props
+}: PressableProps) {
   return (
     <NativePressable
       role="button"
+      // An Android view stays disabled when this prop changes from true to undefined.
+      disabled={disabled}
+      // Otherwise Android dims each child separately, and they show through one another.
+      needsOffscreenAlphaCompositing
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        props.disabled && dimsWhenDisabled && styles.disabled,
+        disabled && dimsWhenDisabled && styles.disabled,
       ]}
       {...props}
     />

@@ -53,6 +53,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
+      needsOffscreenAlphaCompositing
       style={[styles.group, disabled && styles.disabled, style]}
     >
       <View style={[styles.track, { backgroundColor: colors[trackColor] }]} />

@@ -31,7 +31,10 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
 
   return (
     <PressableRow role="switch" aria-checked={value} onPress={toggleValue} {...props}>
-      <Animated.View style={[styles.track, props.disabled && styles.disabled, trackStyle]}>
+      <Animated.View
+        needsOffscreenAlphaCompositing
+        style={[styles.track, props.disabled && styles.disabled, trackStyle]}
+      >
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </Animated.View>
     </PressableRow>
