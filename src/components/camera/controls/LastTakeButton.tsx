@@ -40,7 +40,12 @@ function Thumbnail({ path }: { path: string }) {
   const entranceStyle = useEntranceStyle(0.4);
   return (
     <Animated.View style={[StyleSheet.absoluteFill, entranceStyle]}>
-      <Image accessibilityLabel="" source={{ uri: fileStore.getUri(path) }} style={styles.image} />
+      <Image
+        accessibilityLabel=""
+        source={{ uri: fileStore.getUri(path) }}
+        cachePolicy="memory"
+        style={styles.image}
+      />
     </Animated.View>
   );
 }
