@@ -14,6 +14,7 @@ import { createPermissions } from '@/services/expo/permissions';
 import { createPhotoLibrary } from '@/services/expo/photoLibrary';
 import { createShareSheet } from '@/services/expo/shareSheet';
 import type { Services } from '@/services/Services';
+import { createStores } from '@/stores/createStores';
 
 const services: Services = {
   accessibility: createAccessibility(),
@@ -29,5 +30,6 @@ const services: Services = {
   shareSheet: createShareSheet(),
   generateUuid,
 };
+const stores = createStores(services);
 
-registerRootComponent(() => <AppRoot services={services} />);
+registerRootComponent(() => <AppRoot services={services} stores={stores} />);

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/components/AppRoot';
+import { createStores } from '@/stores/createStores';
 
 import './browser/coveredScreens.css';
 import { createBrowserServices } from './browser/createBrowserServices';
@@ -20,7 +21,8 @@ async function launchApp(): Promise<void> {
   const services = await createBrowserServices(parseScenario(window.location.search));
   globalThis.fakeServices = services;
   await globalThis.onServicesCreated?.();
-  registerRootComponent(() => <AppRoot services={services} />);
+  const stores = createStores(services);
+  registerRootComponent(() => <AppRoot services={services} stores={stores} />);
 }
 
 launchApp().catch((error: unknown) => {

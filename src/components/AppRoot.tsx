@@ -1,14 +1,12 @@
 import { ExpoRoot } from 'expo-router';
 
-import type { Services } from '@/services/Services';
-
-import { AppProvider } from './AppProvider';
+import { type AppProps, AppProvider } from './AppProvider';
 
 const routeContext = require.context('../../app');
 
-export function AppRoot({ services }: { services: Services }) {
+export function AppRoot(props: AppProps) {
   return (
-    <AppProvider services={services}>
+    <AppProvider {...props}>
       <ExpoRoot context={routeContext} />
     </AppProvider>
   );

@@ -9,11 +9,18 @@ import { useStores } from './useStores';
 
 void SplashScreen.preventAutoHideAsync();
 
-// The root layout mounts again after an error, but one set of stores initializes only once.
 const initializations = new WeakMap<Stores, Promise<void>>();
 
-function initializeOnce(stores: Stores): Promise<void> {
-  const initialization = initializations.get(stores) ?? stores.initializeStores();
+/**
+ * Initializes `stores` once. The root layout mounts again after an error and in a new Android
+ * activity, and by then only the permissions can have changed.
+ */
+function prepareStores(stores: Stores): Promise<void> {
+  const previousInitialization = initializations.get(stores);
+  if (previousInitialization) {
+    return previousInitialization.then(stores.permissionStore.refreshPermissions);
+  }
+  const initialization = stores.initializeStores();
   initializations.set(stores, initialization);
   return initialization;
 }
@@ -27,7 +34,7 @@ export function useLaunch(): { isReady: boolean } {
   const isReady = areStoresReady && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void initializeOnce(stores).then(() => setAreStoresReady(true));
+    void prepareStores(stores).then(() => setAreStoresReady(true));
   }, [stores]);
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { createStores } from '@/stores/createStores';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { advanceTime } from '../support/renderApp';
@@ -38,7 +39,12 @@ function SheetSequence() {
 
 function renderScreen(component) {
   const services = createFakeServices();
-  const wrapper = ({ children }) => <AppProvider services={services}>{children}</AppProvider>;
+  const stores = createStores(services);
+  const wrapper = ({ children }) => (
+    <AppProvider services={services} stores={stores}>
+      {children}
+    </AppProvider>
+  );
   renderRouter({ index: component }, { wrapper });
   return services;
 }

@@ -43,6 +43,25 @@ describe('the launch', () => {
   });
 });
 
+describe('a new Android activity', () => {
+  it('starts the camera again', async () => {
+    const { remountApp } = await renderApp();
+
+    await remountApp();
+
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+  });
+
+  it('finds the access that was granted since the previous one', async () => {
+    const { remountApp, services } = await renderApp({ permissions: 'camera-denied' });
+    services.permissions.setStatus('camera', 'granted');
+
+    await remountApp();
+
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+  });
+});
+
 describe('the error boundary', () => {
   async function launchWithFailingEffect() {
     const services = createFakeServices({ permissions: 'granted' });

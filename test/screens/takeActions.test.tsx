@@ -80,6 +80,12 @@ describe('Convert to Rec.709', () => {
     expect(screen.getByRole('progressbar', { name: 'Converting to Rec.709' })).toBeOnTheScreen();
   });
 
+  it('continues in a new Android activity', async () => {
+    const { remountApp } = await startSuspendedConversion();
+    await remountApp();
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
+  });
+
   it('is offered again after Cancel', async () => {
     const { pressButton } = await startSuspendedConversion();
     await pressButton('Cancel');

@@ -1,7 +1,8 @@
-import { act, renderRouter, userEvent } from 'expo-router/testing-library';
+import { act, renderRouter, screen, userEvent } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
 import { AppProvider } from '@/components/AppProvider';
+import { createStores } from '@/stores/createStores';
 
 import {
   createFakeServices,
@@ -27,10 +28,22 @@ export async function renderApp({
   ...options
 }: RenderOptions = {}) {
   const services = prepared ?? createFakeServices({ permissions: 'granted', ...options });
+  const stores = createStores(services);
   const wrapper = ({ children }: PropsWithChildren) => (
-    <AppProvider services={services}>{children}</AppProvider>
+    <AppProvider services={services} stores={stores}>
+      {children}
+    </AppProvider>
   );
   renderRouter('./app', { initialUrl: path, wrapper });
   await advanceTime(0);
-  return { services, user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }) };
+
+  /** Mounts the root again in the same process, as Android does for a new activity. */
+  async function remountApp() {
+    screen.unmount();
+    renderRouter('./app', { initialUrl: path, wrapper });
+    await advanceTime(0);
+  }
+
+  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+  return { services, user, remountApp };
 }

@@ -26,7 +26,7 @@ export async function renderSamples(
   const services = createFakeServices({ permissions: 'granted', ...options });
   await generateTakes(services.storage, takeCount);
   prepareServices?.(services);
-  const { user } = await renderApp({ path, services });
+  const { user, remountApp } = await renderApp({ path, services });
   await advanceTime(SETTLE_TIME_MS);
 
   async function pressControl(role: string, name: string | RegExp) {
@@ -37,6 +37,7 @@ export async function renderSamples(
   return {
     services,
     user,
+    remountApp,
     pressControl,
     pressButton: (name: string) => pressControl('button', name),
     chooseOption: (name: string) => pressControl('radio', name),
