@@ -5,6 +5,8 @@ import { useCallback, useLayoutEffect, useState } from 'react';
 import { createPlaybackStore, type PlaybackStore } from '@/stores/playbackStore';
 
 const FORWARD_BUFFER_SECONDS = 3;
+/** On iOS, a player whose Photos asset fails to load reports no error and stays `loading`. */
+const LOAD_TIMEOUT_MS = 5000;
 
 /** Creates the screen's timeline, which pauses when the screen loses focus. */
 export function usePlaybackStore(): PlaybackStore {
@@ -32,12 +34,15 @@ export function useAttachedPlayer(playbackStore: PlaybackStore, uri: string) {
   // A layout effect is cleaned up before `useVideoPlayer` releases the native player.
   useLayoutEffect(() => {
     let detachPlayer: (() => void) | undefined;
+    const loadTimeout = setTimeout(() => setHasFailed(true), LOAD_TIMEOUT_MS);
     function applyStatus({ status }: { status: VideoPlayerStatus }) {
-      setHasFailed(status === 'error');
       // The status passes through `loading` at each seek, which must not detach the player.
       if (status === 'readyToPlay' && !detachPlayer) {
+        clearTimeout(loadTimeout);
+        setHasFailed(false);
         detachPlayer = playbackStore.attachPlayer(player);
       } else if (status === 'error') {
+        setHasFailed(true);
         detachPlayer?.();
         detachPlayer = undefined;
       }
@@ -45,6 +50,7 @@ export function useAttachedPlayer(playbackStore: PlaybackStore, uri: string) {
     const subscription = player.addListener('statusChange', applyStatus);
     applyStatus(player);
     return () => {
+      clearTimeout(loadTimeout);
       subscription.remove();
       detachPlayer?.();
     };

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { MockVideoPlayer } from '../support/MockVideoPlayer';
+import { advanceTime } from '../support/renderApp';
 import { renderSamples, renderSampleTake } from '../support/renderSamples';
 import { pressAndroidBack, setAppState } from '../support/systemEvents';
 
@@ -59,6 +61,12 @@ describe('a video that cannot play', () => {
     expect(screen.getByText('Can’t open this file')).toBeOnTheScreen();
   });
 
+  it('is announced when its player fails', async () => {
+    const { services } = await renderSampleTake('withPhotos');
+    act(() => listPlayers()[0].emit('statusChange', { status: 'error' }));
+    expect(services.accessibility.announcements).toEqual(['Can’t open this video']);
+  });
+
   it('gets no player, which would download it, when it is only in iCloud', async () => {
     await renderSampleTake('onlyInLibrary', {
       prepareServices: ({ storage }) => storage.assets.forEach((asset) => (asset.isInCloud = true)),
@@ -72,6 +80,31 @@ describe('a video that cannot play', () => {
     services.storage.deletePath('');
     await setAppState('active');
     expect(screen.getByText('File missing')).toBeOnTheScreen();
+  });
+});
+
+describe('the load timeout', () => {
+  async function renderUntilTimeout(status) {
+    const initialStatus = jest.replaceProperty(MockVideoPlayer, 'initialStatus', status);
+    await renderSampleTake('onlyInLibrary');
+    initialStatus.restore();
+    await advanceTime(5000);
+  }
+
+  it('reports a video that is still loading', async () => {
+    await renderUntilTimeout('loading');
+    expect(screen.getByText('Can’t open this file')).toBeOnTheScreen();
+  });
+
+  it('does not report a video that has loaded', async () => {
+    await renderUntilTimeout('readyToPlay');
+    expect(screen.queryByText('Can’t open this file')).toBeNull();
+  });
+
+  it('withdraws its message when the video loads late', async () => {
+    await renderUntilTimeout('loading');
+    act(() => listPlayers()[0].emit('statusChange', { status: 'readyToPlay' }));
+    expect(screen.queryByText('Can’t open this file')).toBeNull();
   });
 });
 

@@ -1,11 +1,13 @@
 /** Keeps playback state and emits its changes. It decodes nothing, so a test advances its time. */
 class MockVideoPlayer {
+  static initialStatus = 'readyToPlay';
+
   currentTime = 0;
   duration = 60;
   muted = false;
   playbackRate = 1;
   playing = false;
-  status = 'readyToPlay';
+  status = MockVideoPlayer.initialStatus;
   subscriptions = new Set();
 
   constructor(source) {
