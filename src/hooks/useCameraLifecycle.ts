@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { type NativeStackNavigationProp, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -37,6 +37,7 @@ function usePreviewWhileFocused(): void {
 function useOrientationLockWhileFocused(): void {
   const { display, motionSensor } = useServices();
   const { setupStore } = useStores();
+  const navigation = useNavigation<NativeStackNavigationProp<{ index: undefined }>>();
   useFocusEffect(
     useCallback(() => {
       // The first lock waits for a sample: the stored orientation dates from the last focus.
@@ -48,11 +49,16 @@ function useOrientationLockWhileFocused(): void {
         lockedOrientation = orientation;
         display.lockOrientation(orientation).catch(ignoreRejection);
       });
+      // iOS may not rotate for a lock during a screen transition, so the next sample repeats it.
+      const removeTransitionListener = navigation.addListener('transitionEnd', () => {
+        lockedOrientation = undefined;
+      });
       return () => {
         subscription.remove();
+        removeTransitionListener();
         display.unlockOrientation().catch(ignoreRejection);
       };
-    }, [display, motionSensor, setupStore]),
+    }, [display, motionSensor, navigation, setupStore]),
   );
 }
 

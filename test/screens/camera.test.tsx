@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { pressControl } from '../support/cameraActions';
@@ -71,6 +71,17 @@ describe('the display', () => {
     const { services } = await renderApp();
 
     await act(async () => services.motionSensor.setOrientation('landscapeRight'));
+
+    expect(services.display.lockedOrientation).toBe('landscapeRight');
+  });
+
+  it('repeats a lock that was ignored during the screen transition', async () => {
+    const { services } = await renderApp();
+    jest.spyOn(services.display, 'lockOrientation').mockResolvedValueOnce();
+    await act(async () => services.motionSensor.setOrientation('landscapeRight'));
+
+    fireEvent(screen.getByLabelText('Vertical preview'), 'appear');
+    await advanceTime(100);
 
     expect(services.display.lockedOrientation).toBe('landscapeRight');
   });
