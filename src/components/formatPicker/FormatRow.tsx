@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { OutputGlyph } from '@/components/ui/OutputGlyph';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { useIsTextEnlarged } from '@/hooks/useFontScale';
 import { formatSize } from '@/text/formatters';
 import { ORIENTATION_LABELS } from '@/text/labels';
 import { colors, radii, spacing } from '@/theme';
@@ -85,19 +86,22 @@ interface FileSizesProps {
 function FileSizes({ setup, orientation, isCurrent }: FileSizesProps) {
   const fileSizes = getFileSizes(setup.format, orientation, setup.settings.stabilization);
   const color = isCurrent ? 'textPrimary' : 'textSecondary';
+  const fitsOneLine = !useIsTextEnlarged();
   return (
-    <View style={styles.sizes}>
-      <Text variant="footnote" color={color} style={styles.orientation}>
+    <View style={fitsOneLine && styles.row}>
+      <Text variant="footnote" color={color} style={fitsOneLine && styles.orientation}>
         {ORIENTATION_LABELS[orientation]}
       </Text>
-      {OUTPUT_KINDS.map((outputKind) => (
-        <View key={outputKind} style={styles.size}>
-          <OutputGlyph outputKind={outputKind} color={color} size={13} />
-          <Text variant="mono" color={color} maxFontSizeMultiplier={1.2}>
-            {formatSize(fileSizes[outputKind])}
-          </Text>
-        </View>
-      ))}
+      <View style={[styles.row, fitsOneLine && styles.sizes]}>
+        {OUTPUT_KINDS.map((outputKind) => (
+          <View key={outputKind} style={styles.size}>
+            <OutputGlyph outputKind={outputKind} color={color} size={13} />
+            <Text variant="mono" color={color}>
+              {formatSize(fileSizes[outputKind])}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -115,7 +119,8 @@ const styles = StyleSheet.create({
   selected: { borderColor: colors.accent },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shape: { flex: 1 },
-  sizes: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   orientation: { flex: 3 },
+  sizes: { flex: 8 },
   size: { flex: 4, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
 });

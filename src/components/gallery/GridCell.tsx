@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextEnlarged } from '@/hooks/useFontScale';
 import { useHaptics } from '@/hooks/useHaptics';
 import { findCoverFile, type GalleryCell, getCellId } from '@/takes/galleryCells';
 import { describeCell, describeCellBadge, listCellTags } from '@/text/cellDescriptions';
@@ -25,6 +26,9 @@ const TAG_VARIANTS = {
   'Rec.709': 'overlay',
 } as const;
 
+/** Keeps "Yesterday" on one line under a vertical still. */
+const STILL_CAPTION_MAX_FONT_SCALE = 1.1;
+
 interface GridCellProps extends GalleryCell {
   tileHeight: number;
   dateFormatter: DateFormatter;
@@ -42,6 +46,7 @@ export const GridCell = memo(function GridCell({
   onToggle,
 }: GridCellProps) {
   const haptics = useHaptics();
+  const isTextEnlarged = useIsTextEnlarged();
   const cell = { record, file };
   const { id: takeId, createdAt } = record.take;
   const isSelecting = isSelected !== undefined;
@@ -73,28 +78,35 @@ export const GridCell = memo(function GridCell({
             <Thumbnail file={covers[0]} iconSize={16} />
           </View>
         )}
-        <View style={styles.tags}>
-          {listCellTags(cell).map((tag) => (
-            <Badge key={tag} label={tag} variant={TAG_VARIANTS[tag]} />
-          ))}
-        </View>
         <Badge
           label={describeCellBadge(cell)}
           outputKind={file?.kind === 'photo' ? undefined : file?.outputKind}
           style={styles.badge}
         />
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOutline]} />}
-        {isSelecting && (
-          <View style={[styles.checkbox, isSelected && styles.checked]}>
-            {isSelected && <Icon icon={Check} color="textInverse" size={16} />}
+        <View style={styles.topRow}>
+          {isSelecting && (
+            <View style={[styles.checkbox, isSelected && styles.checked]}>
+              {isSelected && <Icon icon={Check} color="textInverse" size={16} />}
+            </View>
+          )}
+          <View style={styles.tags}>
+            {listCellTags(cell).map((tag) => (
+              <Badge key={tag} label={tag} variant={TAG_VARIANTS[tag]} />
+            ))}
           </View>
-        )}
+        </View>
       </View>
       <View style={styles.caption}>
-        <Text variant="footnote" numberOfLines={1} adjustsFontSizeToFit style={styles.date}>
+        <Text
+          variant="footnote"
+          maxFontScale={file?.kind === 'photo' ? STILL_CAPTION_MAX_FONT_SCALE : undefined}
+          style={styles.date}
+        >
           {file ? dateFormatter.formatDay(createdAt) : dateFormatter.formatCompactDate(createdAt)}
         </Text>
         {!file &&
+          !isTextEnlarged &&
           covers.map(({ outputKind }) => (
             <OutputGlyph key={outputKind} outputKind={outputKind} color="textSecondary" />
           ))}
@@ -117,19 +129,17 @@ const styles = StyleSheet.create({
     borderRadius: spacing.sm,
     overflow: 'hidden',
   },
-  tags: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    alignItems: 'flex-start',
-    gap: spacing.xs,
+  // Tags that do not fit beside the checkbox wrap beneath it.
+  topRow: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    padding: spacing.sm,
   },
+  tags: { flexGrow: 1, alignItems: 'flex-start', gap: spacing.xs },
   badge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   selectedOutline: { borderWidth: 2, borderColor: colors.accent, borderRadius: radii.card },
   checkbox: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
     width: spacing.xl,
     height: spacing.xl,
     alignItems: 'center',

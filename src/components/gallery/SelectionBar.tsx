@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { colors, sizes, spacing } from '@/theme';
 
 import { MediaActionProgress } from './TaskProgress';
@@ -22,7 +23,8 @@ interface SelectionBarProps {
 
 export function SelectionBar({ hasSelection, isBusy, onExport, onDelete }: SelectionBarProps) {
   const { bottom, left, right } = useSafeAreaInsets();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCompact = width > height || width / fontScale < LARGE_BUTTONS_MIN_WIDTH;
   const showsIcons = width / fontScale >= ICONS_MIN_WIDTH;
   const buttonProps = {

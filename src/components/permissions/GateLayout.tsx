@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clampValue } from '@/capture/clamp';
 import { Screen, ScrollColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { MAX_FONT_SCALE, spacing } from '@/theme';
+import { useFontScale } from '@/hooks/useFontScale';
+import { spacing } from '@/theme';
 
 import { HeroPicture } from './HeroPicture';
 
@@ -31,7 +31,7 @@ export function GateLayout({ title, message, isDenied, permissionList, action }:
   const width = window.width - insets.left - insets.right - 2 * spacing.lg;
   const height = window.height - insets.top - insets.bottom;
   const orientation = window.width > window.height ? 'landscape' : 'portrait';
-  const fontScale = clampValue(window.fontScale, 1, MAX_FONT_SCALE);
+  const fontScale = Math.max(useFontScale(), 1);
   const columnWidth = orientation === 'portrait' ? width : (width - spacing.xl) / 2;
 
   useAnnouncement(isDenied ? `${title}. ${message}` : undefined);

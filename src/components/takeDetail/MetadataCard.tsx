@@ -2,8 +2,9 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsTextEnlarged } from '@/hooks/useFontScale';
 import type { MediaFile, TakeRecord } from '@/takes/schema';
 import { listTakeFindings, type TakeFinding } from '@/text/takeFindings';
 import { listMetadata } from '@/text/takeMetadata';
@@ -21,9 +22,6 @@ const SEVERITY_STYLES = {
   error: { icon: CircleAlert, color: 'danger' },
 } as const;
 
-/** Above this text scale, a resolution no longer fits a third of the card. */
-const THREE_COLUMN_MAX_FONT_SCALE = 1.1;
-
 function FindingRow({ severity, text }: TakeFinding) {
   const { icon, color } = SEVERITY_STYLES[severity];
   return (
@@ -37,8 +35,8 @@ function FindingRow({ severity, text }: TakeFinding) {
 }
 
 export function MetadataCard({ record, videos }: { record: TakeRecord; videos: MediaFile[] }) {
-  const { fontScale } = useWindowDimensions();
-  const valueStyle = fontScale > THREE_COLUMN_MAX_FONT_SCALE ? styles.half : styles.third;
+  // An enlarged resolution does not fit a third of the card.
+  const valueStyle = useIsTextEnlarged() ? styles.half : styles.third;
   return (
     <Card style={styles.card}>
       {listTakeFindings(record).map((finding) => (

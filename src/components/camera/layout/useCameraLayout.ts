@@ -2,21 +2,22 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { clampValue } from '@/capture/clamp';
 import {
   useHasTorch,
   useIsDualLens,
   useIsDualLensUnsupported,
   useIsLogEnabled,
 } from '@/hooks/useCameraState';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useStores } from '@/hooks/useStores';
-import { MAX_FONT_SCALE, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { computeCameraLayout } from './cameraLayout';
 
 export function useCameraLayout() {
   const { preferenceStore } = useStores();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
   const preferredLayout = useStore(preferenceStore, (state) => state.previewLayout);
   const hasZoomColumn = useIsDualLens();
@@ -35,7 +36,7 @@ export function useCameraLayout() {
       width: width - padding.paddingLeft - padding.paddingRight,
       height: height - padding.paddingTop - padding.paddingBottom,
     },
-    fontScale: clampValue(fontScale, 1, MAX_FONT_SCALE),
+    fontScale: Math.max(fontScale, 1),
     preferredLayout,
     hasZoomColumn,
     hasLogBadge,

@@ -28,7 +28,7 @@ function Numeral({ value, fontSize }: { value: number; fontSize: number }) {
   const entranceStyle = useEntranceStyle(1.3);
   return (
     <Animated.View style={entranceStyle}>
-      <Text font="medium" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
+      <Text font="medium" maxFontScale={1} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
         {value}
       </Text>
     </Animated.View>

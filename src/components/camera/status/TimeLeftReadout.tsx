@@ -43,7 +43,7 @@ export function TimeLeftReadout({ variant }: ReadoutVariantProps) {
             variant="display"
             font="medium"
             color={color}
-            maxFontSizeMultiplier={1}
+            maxFontScale={1}
             style={styles.amount}
           >
             {amount}

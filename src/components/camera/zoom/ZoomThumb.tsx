@@ -42,7 +42,7 @@ export function ZoomThumb({ maxZoom, trackLength, dragFraction, onChange }: Zoom
 
   return (
     <Animated.View {...sliderProps} style={[styles.thumb, positionStyle]}>
-      <Text variant="footnote" font="semibold" color="textInverse" maxFontSizeMultiplier={1.15}>
+      <Text variant="footnote" font="semibold" color="textInverse" maxFontScale={1.15}>
         {formatZoom(zoomFactor)}
       </Text>
     </Animated.View>
