@@ -57,6 +57,25 @@ test('the grid mounts only nearby cells of 5,000 takes, and reaches the oldest',
   expect(await page.getByRole('link').count()).toBeLessThan(40);
 });
 
+test('the first visible take stays in view when the phone is turned', async ({ page }) => {
+  await openGallery(page, 100);
+  await expect(page.getByText('100 takes')).toBeVisible();
+  const getTopLeftName = () =>
+    page.evaluate(() => document.elementFromPoint(60, 130)?.closest('[role="link"]')?.ariaLabel);
+  const newestName = await getTopLeftName();
+  await page.getByRole('link').first().hover();
+  await page.mouse.wheel(0, 3000);
+  await expect.poll(async () => (await getTopLeftName()) ?? newestName).not.toBe(newestName);
+  const name = await getTopLeftName();
+
+  await page.setViewportSize({ width: 852, height: 393 });
+
+  const cell = page.getByRole('link', { name, exact: true });
+  // A cell is 184 px wide in portrait.
+  await expect.poll(async () => (await cell.boundingBox()).width).toBeLessThan(180);
+  await expect(cell).toBeInViewport();
+});
+
 test('Gallery, multi-select and the empty state pass axe', async ({ page }) => {
   await openGallery(page, 2);
   await expect(page.getByRole('link')).toHaveCount(2);

@@ -1,4 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -25,9 +26,23 @@ function assignColumnSpan(itemLayout: { span?: number }, cell: GalleryCell) {
 export function GalleryGrid({ cells, layout, selectedIds, onToggle }: GalleryGridProps) {
   const { bottom } = useSafeAreaInsets();
   const dateFormatter = useDateFormatter();
+  const listRef = useRef<FlashListRef<GalleryCell>>(null);
+  const firstVisibleIndexRef = useRef(0);
+
+  // The list keeps its offset in points, which shows other cells once the rows have changed.
+  useLayoutEffect(() => {
+    const index = firstVisibleIndexRef.current;
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
+  }, [layout.columnCount]);
+
+  function storeFirstVisibleIndex() {
+    firstVisibleIndexRef.current = listRef.current?.getFirstVisibleIndex() ?? 0;
+  }
 
   return (
     <FlashList
+      ref={listRef}
+      onScroll={storeFirstVisibleIndex}
       data={cells}
       numColumns={layout.columnCount}
       keyExtractor={getCellId}
