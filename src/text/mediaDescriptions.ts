@@ -48,9 +48,15 @@ export function describeLength(files: MediaFile[]): string {
   return files.length > 0 ? describeFileCounts(files) : 'No video';
 }
 
+/** The size is that of the app folder, so it omits files that have moved to the photo library. */
 export function describeLibrary(records: readonly TakeRecord[]): string {
-  const sizeBytes = records.reduce((totalBytes, { files }) => totalBytes + sumSizeBytes(files), 0);
-  return `${formatCount(records.length, 'take')} · ${formatBytes(sizeBytes)}`;
+  const localFiles = records
+    .flatMap(({ files }) => files)
+    .filter((file) => file.localPath !== null);
+  const countText = formatCount(records.length, 'take');
+  return localFiles.length > 0
+    ? `${countText} · ${formatBytes(sumSizeBytes(localFiles))}`
+    : countText;
 }
 
 export function describeCopies(copies: FileCopies | undefined): string {
