@@ -10,7 +10,7 @@ export const STOP_REASON_TEXTS: Record<Exclude<TakeStopReason, 'user'>, string> 
   thermal: 'Your phone got too hot.',
   mediaServicesReset: 'The phone restarted its camera.',
   teardown: 'The camera was closed.',
-  writerError: 'A file couldn’t be written.',
+  writerError: 'Your phone couldn’t keep writing the files.',
   recovered: 'The recording ended unexpectedly.',
   imported: 'Tallwide found these files in its folder.',
 };

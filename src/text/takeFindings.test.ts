@@ -16,7 +16,7 @@ describe('listTakeFindings', () => {
     ['lowStorage', 'warning', 'Stopped early. Storage was almost full.'],
     ['call', 'warning', 'Stopped early. A call interrupted the take.'],
     ['thermal', 'warning', 'Stopped early. Your phone got too hot.'],
-    ['writerError', 'error', 'Stopped early. A file couldn’t be written.'],
+    ['writerError', 'error', 'Stopped early. Your phone couldn’t keep writing the files.'],
     ['recovered', 'warning', 'The recording ended unexpectedly.'],
     ['imported', 'info', 'Tallwide found these files in its folder.'],
   ] as const)('explains the stop reason %s first', (stopReason, severity, text) => {

@@ -112,7 +112,7 @@ describe('the details', () => {
   it.each([
     ['withPhotos', 'In sync · No dropped frames'],
     ['partial', 'This take has no vertical video.'],
-    ['failed', 'Stopped early. A file couldn’t be written.'],
+    ['failed', 'Stopped early. Your phone couldn’t keep writing the files.'],
   ] as const)('of the sample %s say: %s', async (sample, finding) => {
     await renderSampleTake(sample);
     expect(screen.getByText(finding)).toBeOnTheScreen();
