@@ -27,3 +27,25 @@ export async function findFileCopies(services: Services, file: MediaFile): Promi
     hasLibraryCopy: libraryCopy !== null && libraryCopy.state !== 'missing',
   };
 }
+
+export interface LibraryCopies {
+  /** Includes each file whose asset cannot be checked. */
+  savedFiles: MediaFile[];
+  /** Files whose asset has been deleted in the library. */
+  removedFiles: MediaFile[];
+}
+
+/** Never rejects. Ignores a file that was never saved to the library. */
+export async function checkLibraryCopies(
+  services: Services,
+  files: MediaFile[],
+): Promise<LibraryCopies> {
+  const copiedFiles = files.filter((file) => file.photoLibraryId !== null);
+  const locations = await Promise.all(
+    copiedFiles.map((file) => locateLibraryCopy(services, file).catch(() => null)),
+  );
+  return {
+    savedFiles: copiedFiles.filter((_, index) => locations[index]?.state !== 'missing'),
+    removedFiles: copiedFiles.filter((_, index) => locations[index]?.state === 'missing'),
+  };
+}

@@ -2,8 +2,8 @@ import { getCellSelection } from '@/takes/galleryCells';
 
 import {
   createCellDeletionPrompt,
+  createLibraryPrompt,
   createTakeDeletionPrompt,
-  describeLibraryCopies,
 } from './deletionPrompts';
 import {
   buildConvertedVideo,
@@ -61,17 +61,16 @@ describe('createTakeDeletionPrompt', () => {
   });
 });
 
-describe('describeLibraryCopies', () => {
-  const unsavedVideo = buildVideo('horizontal');
-  const record = buildRecord([buildVideo('vertical', { photoLibraryId: 'asset' }), unsavedVideo]);
-
-  it('counts only the files that were saved to the library', () => {
-    expect(describeLibraryCopies([{ record, file: null }])).toMatch(
-      /^You saved 1 video to Photos\./,
+describe('createLibraryPrompt', () => {
+  it('warns about a removed copy while another remains', () => {
+    const copies = { savedFiles: buildStillPair(1), removedFiles: buildVideoPair() };
+    expect(createLibraryPrompt(copies).message).toMatch(
+      /^You saved 1 photo to Photos\..*You removed 2 videos from Photos/,
     );
   });
 
-  it('returns null when only another file of the take was saved', () => {
-    expect(describeLibraryCopies([{ record, file: unsavedVideo }])).toBeNull();
+  it('does not offer to keep copies that were all removed', () => {
+    const { options } = createLibraryPrompt({ savedFiles: [], removedFiles: buildVideoPair() });
+    expect(options.map(({ label }) => label)).toEqual(['Delete anyway']);
   });
 });

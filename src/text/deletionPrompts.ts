@@ -1,3 +1,4 @@
+import type { LibraryCopies } from '@/takes/fileCopies';
 import { sumSizeBytes } from '@/takes/fileLists';
 import { type GalleryCell, listCellFiles } from '@/takes/galleryCells';
 import type { MediaFile, TakeRecord } from '@/takes/schema';
@@ -8,6 +9,12 @@ import { describeFileCounts, getFilePhrase } from './mediaDescriptions';
 export interface DeletionPrompt {
   message: string;
   options: { label: string; cells: GalleryCell[] }[];
+}
+
+export interface LibraryPrompt {
+  title: string;
+  message: string;
+  options: { label: string; libraryCopies: 'keep' | 'delete'; leavesCopy: boolean }[];
 }
 
 const IRREVERSIBILITY_WARNING = 'You can’t undo this.';
@@ -55,9 +62,22 @@ export function createTakeDeletionPrompt(
   };
 }
 
-/** Null when no file of `cells` was saved to the library. */
-export function describeLibraryCopies(cells: GalleryCell[]): string | null {
-  const files = cells.flatMap(listCellFiles).filter((file) => file.photoLibraryId !== null);
-  if (files.length === 0) return null;
-  return `You saved ${describeFileCounts(files)} to Photos. What you keep there no longer appears in Tallwide.`;
+export function createLibraryPrompt({ savedFiles, removedFiles }: LibraryCopies): LibraryPrompt {
+  const removalText = `You removed ${describeFileCounts(removedFiles)} from Photos, so no copy of that will remain.`;
+  if (savedFiles.length === 0) {
+    return {
+      title: 'No longer in Photos',
+      message: removalText,
+      options: [{ label: 'Delete anyway', libraryCopies: 'keep', leavesCopy: false }],
+    };
+  }
+  const savedText = `You saved ${describeFileCounts(savedFiles)} to Photos. What you keep there no longer appears in Tallwide.`;
+  return {
+    title: 'Delete from Photos too?',
+    message: removedFiles.length > 0 ? `${savedText} ${removalText}` : savedText,
+    options: [
+      { label: 'Delete from Photos too', libraryCopies: 'delete', leavesCopy: false },
+      { label: 'Keep in Photos', libraryCopies: 'keep', leavesCopy: true },
+    ],
+  };
 }

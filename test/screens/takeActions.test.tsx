@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { isTakeKey } from '@/takes/takeKey';
 
@@ -63,8 +63,8 @@ describe('Convert to Rec.709', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
   });
 
-  it('shows the progress of an automatic conversion', async () => {
-    const { pressButton } = await renderSamples('/', 0, {
+  async function startAutomaticConversion() {
+    const app = await renderSamples('/', 0, {
       prepareServices({ mediaProcessor, storage }) {
         storage.entries.set(
           'settings',
@@ -73,9 +73,25 @@ describe('Convert to Rec.709', () => {
         mediaProcessor.suspendConversion();
       },
     });
-    await pressButton('Start recording');
+    await app.pressButton('Start recording');
     await advanceTime(2000);
-    await pressButton('Stop recording');
+    await app.pressButton('Stop recording');
+    return app;
+  }
+
+  it('shows an automatic conversion on the thumbnail of Camera', async () => {
+    await startAutomaticConversion();
+    expect(screen.getByRole('button', { name: 'Open last take' })).toHaveTextContent('25%');
+  });
+
+  it('shows an automatic conversion in Gallery', async () => {
+    const { pressButton } = await startAutomaticConversion();
+    await pressButton('Open gallery');
+    expect(screen.getByText('Converting 25%')).toBeOnTheScreen();
+  });
+
+  it('shows an automatic conversion in Take Detail', async () => {
+    const { pressButton } = await startAutomaticConversion();
     await pressButton('Open last take');
     expect(screen.getByRole('progressbar', { name: 'Converting to Rec.709' })).toBeOnTheScreen();
   });
@@ -106,10 +122,15 @@ describe('Convert to Rec.709', () => {
 });
 
 describe('Delete', () => {
-  async function openLibraryPrompt() {
-    const app = await renderSampleTake('alsoInLibrary');
+  async function confirmDeletion(app) {
     await app.pressButton('Delete');
     await app.pressButton('Delete whole take');
+    await advanceTime(400);
+  }
+
+  async function openLibraryPrompt() {
+    const app = await renderSampleTake('alsoInLibrary');
+    await confirmDeletion(app);
     return app;
   }
 
@@ -152,6 +173,22 @@ describe('Delete', () => {
       }).toEqual(expected);
     },
   );
+
+  it('does not ask about Photos within the interval of a double tap', async () => {
+    const { pressButton } = await renderSampleTake('alsoInLibrary');
+    await pressButton('Delete');
+    fireEvent.press(screen.getByRole('button', { name: 'Delete whole take' }));
+    await advanceTime(200);
+    expect(screen.getByRole('button', { name: 'Checking Photos…' })).toBeDisabled();
+  });
+
+  it('warns that no copy remains when the assets were deleted in Photos', async () => {
+    const app = await renderSampleTake('alsoInLibrary');
+    const { storage } = app.services;
+    for (const assetId of [...storage.assets.keys()]) storage.deleteAsset(assetId);
+    await confirmDeletion(app);
+    expect(screen.getByRole('heading', { name: 'No longer in Photos' })).toBeOnTheScreen();
+  });
 
   it('keeps the take when the system prompt is declined', async () => {
     const { pressButton, services } = await openLibraryPrompt();

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { useLibraryPrompt } from '@/hooks/useLibraryPrompt';
 import { useStores } from '@/hooks/useStores';
-import { type GalleryCell, getCellSelection } from '@/takes/galleryCells';
-import { type DeletionPrompt, describeLibraryCopies } from '@/text/deletionPrompts';
+import { type GalleryCell, getCellSelection, listCellFiles } from '@/takes/galleryCells';
+import type { DeletionPrompt } from '@/text/deletionPrompts';
 
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 
@@ -16,10 +17,11 @@ interface DeletionSheetProps {
 /** Confirms a deletion, asks separately about copies in the photo library, then deletes. */
 export function DeletionSheet({ prompt, onClose, onDeleted }: DeletionSheetProps) {
   const { mediaActionStore } = useStores();
-  const [libraryPrompt, setLibraryPrompt] = useState<{ message: string; cells: GalleryCell[] }>();
+  const [confirmedCells, setConfirmedCells] = useState<GalleryCell[] | null>(null);
+  const libraryPrompt = useLibraryPrompt(confirmedCells);
 
   function closeSheet() {
-    setLibraryPrompt(undefined);
+    setConfirmedCells(null);
     onClose();
   }
 
@@ -30,22 +32,22 @@ export function DeletionSheet({ prompt, onClose, onDeleted }: DeletionSheetProps
   }
 
   function confirmCells(cells: GalleryCell[]) {
-    const message = describeLibraryCopies(cells);
-    if (message === null) void deleteCells(cells, 'keep');
-    else setLibraryPrompt({ message, cells });
+    const wasSaved = cells.flatMap(listCellFiles).some((file) => file.photoLibraryId !== null);
+    if (wasSaved) setConfirmedCells(cells);
+    else void deleteCells(cells, 'keep');
   }
 
-  if (libraryPrompt) {
-    const { message, cells } = libraryPrompt;
+  if (confirmedCells && libraryPrompt) {
     return (
       <ConfirmationSheet
         isOpen
-        title="Delete from Photos too?"
-        message={message}
-        actions={[
-          { label: 'Delete from Photos too', onPress: () => deleteCells(cells, 'delete') },
-          { label: 'Keep in Photos', variant: 'light', onPress: () => deleteCells(cells, 'keep') },
-        ]}
+        title={libraryPrompt.title}
+        message={libraryPrompt.message}
+        actions={libraryPrompt.options.map(({ label, libraryCopies, leavesCopy }) => ({
+          label,
+          variant: leavesCopy ? 'light' : 'danger',
+          onPress: () => deleteCells(confirmedCells, libraryCopies),
+        }))}
         onCancel={closeSheet}
       />
     );
@@ -56,7 +58,8 @@ export function DeletionSheet({ prompt, onClose, onDeleted }: DeletionSheetProps
       title="Delete from Tallwide?"
       message={prompt?.message ?? ''}
       actions={(prompt?.options ?? []).map(({ label, cells }) => ({
-        label,
+        label: cells === confirmedCells ? 'Checking Photos…' : label,
+        disabled: confirmedCells !== null,
         onPress: () => confirmCells(cells),
       }))}
       onCancel={closeSheet}

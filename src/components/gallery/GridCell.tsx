@@ -11,6 +11,7 @@ import type { DateFormatter } from '@/text/dates';
 import { colors, radii, spacing } from '@/theme';
 import { OUTPUT_KINDS } from '@modules/capture-engine/contract';
 
+import { ConversionBadge } from './ConversionBadge';
 import { CELL_PADDING } from './gridLayout';
 import { Thumbnail } from './Thumbnail';
 import { Badge } from '../ui/Badge';
@@ -94,6 +95,7 @@ export const GridCell = memo(function GridCell({
             {listCellTags(cell).map((tag) => (
               <Badge key={tag} label={tag} variant={TAG_VARIANTS[tag]} />
             ))}
+            {!file && <ConversionBadge takeId={takeId} prefix="Converting " />}
           </View>
         </View>
       </View>

@@ -5,6 +5,7 @@ interface ConfirmationAction {
   label: string;
   /** The default is `danger`. */
   variant?: ButtonVariant;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -33,8 +34,8 @@ export function ConfirmationSheet({
       subtitleVariant="body"
       onClose={onCancel}
     >
-      {actions.map(({ label, variant = 'danger', onPress }) => (
-        <Button key={label} label={label} variant={variant} onPress={onPress} />
+      {actions.map(({ variant = 'danger', ...action }) => (
+        <Button key={action.label} variant={variant} {...action} />
       ))}
       <Button label="Cancel" onPress={onCancel} />
     </Sheet>

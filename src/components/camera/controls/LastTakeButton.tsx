@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { ConversionBadge } from '@/components/gallery/ConversionBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
@@ -31,6 +32,9 @@ export function LastTakeButton() {
     >
       <Icon icon={Film} color="textSecondary" />
       {thumbnailPath ? <Thumbnail key={record.take.id} path={thumbnailPath} /> : null}
+      <View style={styles.progress}>
+        <ConversionBadge takeId={record.take.id} />
+      </View>
     </Pressable>
   );
 }
@@ -59,5 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },
+  progress: { position: 'absolute' },
   image: { flex: 1, borderRadius: radii.tile },
 });
