@@ -13,7 +13,7 @@ export interface FakeFile {
   contentId?: string;
 }
 
-export interface FakeAsset extends FakeFile {
+interface FakeAsset extends FakeFile {
   isInCloud?: boolean;
 }
 

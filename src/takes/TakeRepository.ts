@@ -10,7 +10,7 @@ import { omitRecords, upsertRecords } from './recordList';
 import { takeRecordSchema, type TakeRecord } from './schema';
 import { getTakeIdFromKey, getTakeKey, isTakeKey } from './takeKey';
 
-export interface TakesState {
+interface TakesState {
   /** Newest first. Includes the take that is being recorded. */
   records: readonly TakeRecord[];
   /** Takes whose record is corrupt or has a newer schema version. Their keys are never written. */

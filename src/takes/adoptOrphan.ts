@@ -12,7 +12,7 @@ import {
   patchTake,
 } from './takeRecord';
 
-export interface Adoption {
+interface Adoption {
   takeId: string;
   isNewTake: boolean;
 }

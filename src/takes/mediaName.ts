@@ -1,7 +1,7 @@
 import { getFileName } from './paths';
 
 /** What the name of a file that Tallwide wrote says about it. */
-export interface MediaName {
+interface MediaName {
   timestamp: string;
   photoNumber: number | null;
   isConverted: boolean;

@@ -17,10 +17,7 @@ export function findOriginalVideo(
   return files.find((file) => file.kind === outputKind);
 }
 
-export function findConvertedVideo(
-  { files }: TakeRecord,
-  outputKind: OutputKind,
-): MediaFile | undefined {
+function findConvertedVideo({ files }: TakeRecord, outputKind: OutputKind): MediaFile | undefined {
   return files.find((file) => file.kind === 'converted' && file.outputKind === outputKind);
 }
 

@@ -3,7 +3,7 @@ import { type GalleryCell, listCellFiles } from '@/takes/galleryCells';
 import type { DateFormatter } from './dates';
 import { describeLength, getFileTitle } from './mediaDescriptions';
 
-export type CellTag = 'Failed' | 'Partial' | 'LOG' | 'Rec.709';
+type CellTag = 'Failed' | 'Partial' | 'LOG' | 'Rec.709';
 
 /** The status describes the take, so the cell of a single file omits it. */
 export function listCellTags(cell: GalleryCell): CellTag[] {

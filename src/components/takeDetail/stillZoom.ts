@@ -9,7 +9,7 @@ interface Point {
 }
 
 /** A scale around the center of the page, then a translation in points. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

@@ -1,7 +1,7 @@
 import { createPendingPromise, interceptServices } from './interceptServices';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 
-export interface InjectedFault {
+interface InjectedFault {
   /** `rejectAlways` also rejects every later call of the same method. */
   kind: 'terminateBefore' | 'terminateAfter' | 'rejectOnce' | 'rejectAlways';
   callIndex: number;

@@ -1,7 +1,7 @@
 import type { Services } from '@/services/Services';
 
 /** `name` is `service.method`. The call reaches the fake only through `invokeCall`. */
-export type Interceptor = (name: string, invokeCall: () => Promise<unknown>) => Promise<unknown>;
+type Interceptor = (name: string, invokeCall: () => Promise<unknown>) => Promise<unknown>;
 
 const SERVICE_NAMES = [
   'captureEngine',

@@ -11,7 +11,7 @@ import {
   type TestApp,
 } from '../../support/launchStores';
 
-export interface Operation {
+interface Operation {
   name: string;
   settings: LaunchOptions['settings'];
   prepareApp(options: LaunchOptions): Promise<TestApp>;
