@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DeletionSheet } from '@/components/deletion/DeletionSheet';
 import { EmptyGallery } from '@/components/gallery/EmptyGallery';
 import { FilterChips } from '@/components/gallery/FilterChips';
 import { GalleryGrid } from '@/components/gallery/GalleryGrid';
 import { computeGridLayout } from '@/components/gallery/gridLayout';
 import { GridSkeleton } from '@/components/gallery/GridSkeleton';
 import { LibraryNote } from '@/components/gallery/LibraryNote';
-import { LoadFailure } from '@/components/gallery/LoadFailure';
 import { SelectionBar } from '@/components/gallery/SelectionBar';
+import { DeletionSheet } from '@/components/takes/DeletionSheet';
+import { LoadFailure } from '@/components/takes/LoadFailure';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { GateLayout } from '@/components/permissions/GateLayout';
-import { getGateText } from '@/components/permissions/gateText';
 import { PermissionRow } from '@/components/permissions/PermissionRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { useStores } from '@/hooks/useStores';
 import type { PermissionKind } from '@/services/Permissions';
 import { selectHasCaptureAccess } from '@/stores/permissionStore';
+import { getGateText } from '@/text/permissionGate';
 
 const REQUIRED_KINDS: PermissionKind[] = ['camera', 'microphone'];
 const ALL_KINDS: PermissionKind[] = [...REQUIRED_KINDS, 'library'];

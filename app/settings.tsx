@@ -13,7 +13,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useDeviceCaps } from '@/hooks/useDeviceCaps';
 import { useStores } from '@/hooks/useStores';
 import { selectIsTakeActive } from '@/stores/recordingStore';
-import { describeFormat } from '@/text/describeFormat';
+import { describeFormat } from '@/text/formatDescriptions';
 
 export default function SettingsScreen() {
   const { recordingStore, setupStore } = useStores();

@@ -4,11 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { LoadFailure } from '@/components/gallery/LoadFailure';
 import { TakeDetail } from '@/components/takeDetail/TakeDetail';
+import { LoadFailure } from '@/components/takes/LoadFailure';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTakeRecord } from '@/hooks/useLibrary';
 import { colors } from '@/theme';
 

@@ -2,7 +2,7 @@ import type { ZodType } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '@/services/KeyValueStore';
-import { parseStoredJson } from '@/takes/parseStoredJson';
+import { parseStoredJson } from '@/services/parseStoredJson';
 import { SETTINGS_NOTICES } from '@/text/notices/settingsNotices';
 
 import type { NoticeStore } from './noticeStore';

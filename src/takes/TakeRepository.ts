@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '@/services/KeyValueStore';
+import { parseStoredJson } from '@/services/parseStoredJson';
 
-import { parseStoredJson } from './parseStoredJson';
 import { getTakeTimestamp } from './paths';
 import { RecordIndex } from './RecordIndex';
 import { omitRecords, upsertRecords } from './recordList';

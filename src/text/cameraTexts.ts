@@ -1,11 +1,3 @@
-import type { SafeZone } from '@/capture/preferences';
-
-export const SAFE_ZONE_LABELS: Record<SafeZone, string> = {
-  tiktok: 'TikTok',
-  reels: 'Reels',
-  shorts: 'Shorts',
-};
-
 const MAX_DISPLAYED_MINUTES = 999;
 // A drag formats the zoom on every frame, and `toLocaleString` creates a formatter per call.
 const ZOOM_FORMAT = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });

@@ -1,4 +1,5 @@
 import type { Orientation } from '@/capture/orientation';
+import type { SafeZone } from '@/capture/preferences';
 import type { CaptureMode, SaveTarget } from '@/capture/settings';
 import type {
   Codec,
@@ -35,6 +36,12 @@ export const OUTPUT_KIND_LABELS: Record<OutputKind, string> = {
 };
 
 export const PHOTO_FORMAT_LABELS: Record<PhotoFormat, string> = { heif: 'HEIF', jpeg: 'JPEG' };
+
+export const SAFE_ZONE_LABELS: Record<SafeZone, string> = {
+  tiktok: 'TikTok',
+  reels: 'Reels',
+  shorts: 'Shorts',
+};
 
 export const SAVE_TARGET_LABELS: Record<SaveTarget, string> = {
   photos: 'Photos',

@@ -4,8 +4,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { listAllFormats, type TestTarget } from '@/deviceTest/runDeviceTest';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDeviceTest } from '@/hooks/useDeviceTest';
+import { describeTestError } from '@/text/deviceTestReport';
 
-import { describeTestError } from './reportText';
 import { RunningTest } from './RunningTest';
 import { TestIntro } from './TestIntro';
 import { TestResults } from './TestResults';

@@ -9,11 +9,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { type FormatResult, hasPassed } from '@/deviceTest/runDeviceTest';
-import { describeFormat } from '@/text/describeFormat';
+import { listMetrics } from '@/text/deviceTestMetrics';
+import { describeSettings, summarizeResult } from '@/text/deviceTestReport';
+import { describeFormat } from '@/text/formatDescriptions';
 import { radii, spacing } from '@/theme';
-
-import { listMetrics } from './metrics';
-import { describeSettings, summarizeResult } from './reportText';
 
 interface ResultCardProps {
   result: FormatResult;

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { TestProgress, TestScope } from '@/deviceTest/runDeviceTest';
 import { useServices } from '@/hooks/useServices';
-import { describeFormat } from '@/text/describeFormat';
+import { describeFormat } from '@/text/formatDescriptions';
 import { formatSize } from '@/text/formatters';
 import { colors, radii, spacing } from '@/theme';
 import { type CapturePlan, OUTPUT_KINDS } from '@modules/capture-engine/contract';

@@ -12,10 +12,10 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { CLIP_DURATION_MS } from '@/deviceTest/recordClip';
 import { listAllFormats, type TestScope, type TestTarget } from '@/deviceTest/runDeviceTest';
 import { useStores } from '@/hooks/useStores';
-import { describeFormat } from '@/text/describeFormat';
+import { describeSettings } from '@/text/deviceTestReport';
+import { describeFormat } from '@/text/formatDescriptions';
 import { formatCount } from '@/text/formatters';
 
-import { describeSettings } from './reportText';
 import { TestLayout } from './TestLayout';
 
 interface TestIntroProps {

@@ -4,17 +4,17 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { CaptureFormat } from '@/capture/captureFormat';
-import { APP_VERSION_LABEL } from '@/components/settings/appVersion';
 import { Button } from '@/components/ui/Button';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { hasPassed, type TestReport } from '@/deviceTest/runDeviceTest';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
+import { APP_VERSION_LABEL } from '@/text/appVersion';
+import { describeVerdict, formatReport } from '@/text/deviceTestReport';
 import { formatSize } from '@/text/formatters';
 import { spacing } from '@/theme';
 
-import { describeVerdict, formatReport } from './reportText';
 import { ResultCard } from './ResultCard';
 import { TestLayout } from './TestLayout';
 

@@ -10,12 +10,11 @@ import { OutputGlyph } from '@/components/ui/OutputGlyph';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useIsTextEnlarged } from '@/hooks/useFontScale';
+import { describeAbilities, describeEffects, describeShape } from '@/text/formatDescriptions';
 import { formatSize } from '@/text/formatters';
 import { ORIENTATION_LABELS } from '@/text/labels';
 import { colors, radii, spacing } from '@/theme';
 import { OUTPUT_KINDS } from '@modules/capture-engine/contract';
-
-import { describeAbilities, describeEffects, describeShape } from './formatTexts';
 
 const LISTED_ORIENTATIONS: Orientation[] = ['landscape', 'portrait'];
 

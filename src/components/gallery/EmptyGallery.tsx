@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import Video from 'lucide-react-native/icons/video';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import type { GalleryFilter } from '@/takes/galleryCells';
-
-import { EmptyState } from '../ui/EmptyState';
 
 const TEXTS: Record<GalleryFilter, { title: string; message: string }> = {
   all: {

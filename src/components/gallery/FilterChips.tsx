@@ -1,10 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Chip } from '@/components/ui/Chip';
 import { GALLERY_FILTERS, type GalleryFilter } from '@/takes/galleryCells';
 import { OUTPUT_KIND_LABELS } from '@/text/labels';
 import { spacing } from '@/theme';
-
-import { Chip } from '../ui/Chip';
 
 const FILTER_LABELS: Record<GalleryFilter, string> = {
   all: 'All',

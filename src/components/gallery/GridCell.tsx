@@ -3,6 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ConversionBadge } from '@/components/takes/ConversionBadge';
+import { Thumbnail } from '@/components/takes/Thumbnail';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { OutputGlyph } from '@/components/ui/OutputGlyph';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { useIsTextEnlarged } from '@/hooks/useFontScale';
 import { useHaptics } from '@/hooks/useHaptics';
 import { findCoverFile, type GalleryCell, getCellId } from '@/takes/galleryCells';
@@ -11,14 +18,7 @@ import type { DateFormatter } from '@/text/dates';
 import { colors, radii, spacing } from '@/theme';
 import { OUTPUT_KINDS } from '@modules/capture-engine/contract';
 
-import { ConversionBadge } from './ConversionBadge';
 import { CELL_PADDING } from './gridLayout';
-import { Thumbnail } from './Thumbnail';
-import { Badge } from '../ui/Badge';
-import { Icon } from '../ui/Icon';
-import { OutputGlyph } from '../ui/OutputGlyph';
-import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
 
 const TAG_VARIANTS = {
   Failed: 'overlayDanger',

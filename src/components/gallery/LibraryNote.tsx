@@ -2,13 +2,12 @@ import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useStores } from '@/hooks/useStores';
 import { formatCount } from '@/text/formatters';
 import { spacing } from '@/theme';
-
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 
 /** Says so when the grid does not show every stored take. */
 export function LibraryNote({ isPartlyLoaded }: { isPartlyLoaded: boolean }) {

@@ -3,11 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MediaActionProgress } from '@/components/takes/TaskProgress';
+import { Button } from '@/components/ui/Button';
 import { useFontScale } from '@/hooks/useFontScale';
 import { colors, sizes, spacing } from '@/theme';
-
-import { MediaActionProgress } from './TaskProgress';
-import { Button } from '../ui/Button';
 
 /** The window width, at the default text size, that the large buttons need for one line each. */
 const LARGE_BUTTONS_MIN_WIDTH = 375;

@@ -11,9 +11,8 @@ import { Mark } from '@/components/ui/Mark';
 import { PressableRow, Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { APP_VERSION_LABEL } from '@/text/appVersion';
 import { spacing } from '@/theme';
-
-import { APP_VERSION_LABEL } from './appVersion';
 
 export function AboutSections({ disabled }: { disabled: boolean }) {
   return (

@@ -1,8 +1,8 @@
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { explainMissingLog } from '@/text/formatLimitations';
 
-import { explainMissingLog } from './limitationText';
 import type { FormatSectionProps } from './SectionProps';
 
 export function ColorSection({ setup, catalog, disabled, onChange }: FormatSectionProps) {

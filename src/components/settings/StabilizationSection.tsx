@@ -8,10 +8,10 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useOrientationTracking } from '@/hooks/useOrientationTracking';
 import { useStores } from '@/hooks/useStores';
+import { explainMissingStabilization } from '@/text/formatLimitations';
 import { formatSize } from '@/text/formatters';
 import { STABILIZATION_LABELS } from '@/text/labels';
 
-import { explainMissingStabilization } from './limitationText';
 import type { FormatSectionProps } from './SectionProps';
 
 export function StabilizationSection({ setup, catalog, disabled, onChange }: FormatSectionProps) {

@@ -1,9 +1,9 @@
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { explainSingleCodec } from '@/text/formatLimitations';
 import { CODEC_LABELS, CONTAINER_LABELS } from '@/text/labels';
 
 import { ChoiceRow } from './ChoiceRow';
-import { explainSingleCodec } from './limitationText';
 import type { FormatSectionProps } from './SectionProps';
 
 export function VideoSection({ setup, disabled, onChange }: FormatSectionProps) {

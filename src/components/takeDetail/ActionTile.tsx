@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Pressable, type PressableProps } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { type ColorName, colors, radii, spacing } from '@/theme';
-
-import { Icon } from '../ui/Icon';
-import { Pressable, type PressableProps } from '../ui/Pressable';
-import { Text } from '../ui/Text';
 
 interface ActionTileProps extends Pick<PressableProps, 'aria-label' | 'onPress'> {
   icon: LucideIcon;

@@ -2,16 +2,15 @@ import Images from 'lucide-react-native/icons/images';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import type { CopiesByFileId } from '@/takes/fileCopies';
 import { listStills, listVideos, sumSizeBytes } from '@/takes/fileLists';
 import type { TakeRecord } from '@/takes/schema';
 import { formatBytes } from '@/text/formatters';
 import { describeCopies, describeFileCounts, getFileTitle } from '@/text/mediaDescriptions';
 import { OUTPUT_KINDS } from '@modules/capture-engine/contract';
-
-import { RowGroup } from '../ui/Card';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 
 const VIDEO_ICONS = { vertical: RectangleVertical, horizontal: RectangleHorizontal };
 

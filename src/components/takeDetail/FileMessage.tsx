@@ -5,12 +5,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useStores } from '@/hooks/useStores';
 import { colors, radii, sizes, spacing } from '@/theme';
-
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 
 const MESSAGES = {
   missing: {

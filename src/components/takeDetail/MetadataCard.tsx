@@ -4,16 +4,15 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { LabelledValue } from '@/components/ui/LabelledValue';
+import { Text } from '@/components/ui/Text';
 import { useIsTextEnlarged } from '@/hooks/useFontScale';
 import type { MediaFile, TakeRecord } from '@/takes/schema';
 import { listTakeFindings, type TakeFinding } from '@/text/takeFindings';
 import { listMetadata } from '@/text/takeMetadata';
 import { spacing } from '@/theme';
-
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { LabelledValue } from '../ui/LabelledValue';
-import { Text } from '../ui/Text';
 
 const SEVERITY_STYLES = {
   success: { icon: BadgeCheck, color: 'success' },

@@ -5,13 +5,13 @@ import Play from 'lucide-react-native/icons/play';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import type { PlaybackStore } from '@/stores/playbackStore';
 import { formatDuration } from '@/text/formatters';
 import { spacing } from '@/theme';
 
 import { Scrubber } from './Scrubber';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 
 interface PlaybackControlsProps {
   playbackStore: PlaybackStore;

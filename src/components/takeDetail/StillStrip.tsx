@@ -1,11 +1,10 @@
 import { FlatList, StyleSheet } from 'react-native';
 
+import { Thumbnail } from '@/components/takes/Thumbnail';
+import { Pressable } from '@/components/ui/Pressable';
 import type { MediaFile } from '@/takes/schema';
 import { getFileTitle } from '@/text/mediaDescriptions';
 import { spacing } from '@/theme';
-
-import { Thumbnail } from '../gallery/Thumbnail';
-import { Pressable } from '../ui/Pressable';
 
 interface StillStripProps {
   stills: MediaFile[];

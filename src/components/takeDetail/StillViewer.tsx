@@ -7,6 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { clampValue } from '@/capture/clamp';
+import { DeletionSheet } from '@/components/takes/DeletionSheet';
+import { BUSY_REASON } from '@/components/takes/TaskProgress';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useStores } from '@/hooks/useStores';
 import type { CopiesByFileId } from '@/takes/fileCopies';
@@ -19,12 +25,6 @@ import { sizes, spacing, timings } from '@/theme';
 import type { PixelSize } from '@modules/capture-engine/contract';
 
 import { StillPager } from './StillPager';
-import { DeletionSheet } from '../deletion/DeletionSheet';
-import { BUSY_REASON } from '../gallery/TaskProgress';
-import { IconButton } from '../ui/IconButton';
-import { Screen } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
-import { Text } from '../ui/Text';
 
 const ENTRANCE = FadeIn.duration(timings.fast.duration);
 

@@ -7,6 +7,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { BUSY_REASON, MediaActionProgress, TaskProgress } from '@/components/takes/TaskProgress';
+import { Card } from '@/components/ui/Card';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useStores } from '@/hooks/useStores';
 import type { CopiesByFileId } from '@/takes/fileCopies';
 import type { MediaFile, TakeRecord } from '@/takes/schema';
@@ -14,9 +17,6 @@ import { listConvertibleVideos } from '@/takes/takeRecord';
 import { getFileTitle } from '@/text/mediaDescriptions';
 
 import { ActionTile } from './ActionTile';
-import { BUSY_REASON, MediaActionProgress, TaskProgress } from '../gallery/TaskProgress';
-import { Card } from '../ui/Card';
-import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 
 interface TakeActionsProps {
   record: TakeRecord;

@@ -2,6 +2,10 @@ import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DeletionSheet } from '@/components/takes/DeletionSheet';
+import { navigateBack } from '@/components/ui/navigateBack';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useFileCopies } from '@/hooks/useFileCopies';
@@ -22,9 +26,6 @@ import { TakeActions } from './TakeActions';
 import { TakeLayout } from './TakeLayout';
 import { TakePlayer } from './TakePlayer';
 import { VideoSwitches } from './VideoSwitches';
-import { DeletionSheet } from '../deletion/DeletionSheet';
-import { navigateBack, ScreenHeader } from '../ui/ScreenHeader';
-import { SectionLabel } from '../ui/SectionLabel';
 
 interface TakeDetailProps {
   record: TakeRecord;

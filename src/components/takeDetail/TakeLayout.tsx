@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Screen } from '@/components/ui/Screen';
 import { sizes, spacing } from '@/theme';
-
-import { Screen } from '../ui/Screen';
 
 /** Of the window's height, when the player is above the details. */
 const PLAYER_HEIGHT_FRACTION = 0.42;

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import type { ResolvedVideoChoice, VideoChoice } from '@/takes/videoChoice';
 import { OUTPUT_KIND_LABELS } from '@/text/labels';
 import { spacing } from '@/theme';
 import { OUTPUT_KINDS } from '@modules/capture-engine/contract';
-
-import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
 
 const VARIANT_OPTIONS: SegmentOption<VideoChoice['variant']>[] = [
   { value: 'original', label: 'Original' },

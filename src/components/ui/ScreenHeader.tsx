@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { Text } from './Text';
 
 interface ScreenHeaderProps {
@@ -16,12 +16,6 @@ interface ScreenHeaderProps {
   /** Follows the Back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
-}
-
-/** A screen that was opened by a link has no history, so it returns to Camera. */
-export function navigateBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: ScreenHeaderProps) {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { ConversionBadge } from '@/components/gallery/ConversionBadge';
+import { ConversionBadge } from '@/components/takes/ConversionBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';

@@ -1,12 +1,9 @@
 import type { OutputPair } from '@/capture/outputPair';
 import type { Preferences } from '@/capture/preferences';
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { sizes, spacing } from '@/theme/tokens';
 
-/** In points, like every length in this module. */
-export interface ViewSize {
-  width: number;
-  height: number;
-}
+// Every length in this module is in points.
 
 interface LayoutInput {
   /** The window without its safe-area insets and margins. */

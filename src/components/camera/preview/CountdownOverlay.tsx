@@ -3,12 +3,13 @@ import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
 import { useStores } from '@/hooks/useStores';
 import { colors, radii } from '@/theme';
 
 import { overlayStyles } from './overlayStyles';
-import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
+import { isCompactPreview } from '../layout/cameraLayout';
 
 /** Scales with the preview, to be read from across a room. */
 export function CountdownOverlay({ size }: { size: ViewSize }) {

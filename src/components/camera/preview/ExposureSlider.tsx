@@ -2,13 +2,13 @@ import Sun from 'lucide-react-native/icons/sun';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { createSliderProps } from '@/components/ui/sliderAccessibility';
 import { useStores } from '@/hooks/useStores';
 import { MAX_EXPOSURE_BIAS_EV } from '@/stores/controlStore';
 import { formatExposureBias } from '@/text/cameraTexts';
 import { colors, radii } from '@/theme';
 import type { OutputKind } from '@modules/capture-engine/contract';
 
-import { createSliderProps } from '../sliderAccessibility';
 import { EXPOSURE_THUMB_SIZE } from './focusLayout';
 import { overlayStyles } from './overlayStyles';
 

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { useReframedOutput } from '@/hooks/useCameraState';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
 import { useStores } from '@/hooks/useStores';
@@ -17,7 +18,7 @@ import { ExposureSlider } from './ExposureSlider';
 import { computeFocusLayout } from './focusLayout';
 import { overlayStyles } from './overlayStyles';
 import { ResetButton } from './ResetButton';
-import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
+import { isCompactPreview } from '../layout/cameraLayout';
 
 export function FocusOverlay({ outputKind, size }: { outputKind: OutputKind; size: ViewSize }) {
   const { controlStore } = useStores();

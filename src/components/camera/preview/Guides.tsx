@@ -5,14 +5,14 @@ import { useStore } from 'zustand';
 import type { SafeZone } from '@/capture/preferences';
 import { getSafeZoneOutline, SAFE_ZONE_FRAME } from '@/capture/safeZones';
 import { Badge } from '@/components/ui/Badge';
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { useStores } from '@/hooks/useStores';
-import { SAFE_ZONE_LABELS } from '@/text/cameraTexts';
+import { SAFE_ZONE_LABELS } from '@/text/labels';
 import { colors } from '@/theme';
 import type { OutputKind } from '@modules/capture-engine/contract';
 
 import { HorizonLevel } from './HorizonLevel';
 import { overlayStyles } from './overlayStyles';
-import type { ViewSize } from '../layout/cameraLayout';
 
 /** A narrower preview cannot hold the full label at the largest text size. */
 const MIN_FULL_LABEL_WIDTH = 168;

@@ -2,6 +2,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { useCaptureSetup, useIsPreviewRunning } from '@/hooks/useCameraState';
 import { usePreviewGesture } from '@/hooks/usePreviewGesture';
 import { useServices } from '@/hooks/useServices';
@@ -15,7 +16,6 @@ import { FocusOverlay } from './FocusOverlay';
 import { Guides } from './Guides';
 import { PreviewBorder, ShutterBlink, SizeLabel, StartingCover } from './PreviewIndicators';
 import { ReframeOverlay } from './ReframeOverlay';
-import type { ViewSize } from '../layout/cameraLayout';
 
 const CENTER_POINT = { x: 0.5, y: 0.5 };
 const FOCUS_ACTION = { name: 'activate', label: 'Focus on the center' };

@@ -6,19 +6,20 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getReframeRange, type ReframeRange } from '@/capture/reframeRange';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { createSliderProps } from '@/components/ui/sliderAccessibility';
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { useReframedOutput } from '@/hooks/useCameraState';
 import { useStores } from '@/hooks/useStores';
 import { OUTPUT_KIND_LABELS } from '@/text/labels';
 import { colors, radii, spacing } from '@/theme';
 import type { OutputKind } from '@modules/capture-engine/contract';
 
-import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
-import { createSliderProps } from '../sliderAccessibility';
 import { overlayStyles } from './overlayStyles';
-import { getReframeRange, type ReframeRange } from './reframeRange';
 import { ResetButton } from './ResetButton';
+import { isCompactPreview } from '../layout/cameraLayout';
 
 const STEP_FRACTION = 0.125;
 

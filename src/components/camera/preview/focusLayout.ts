@@ -1,8 +1,9 @@
 import { clampValue } from '@/capture/clamp';
 import { mapCropRectToPreview } from '@/capture/coordinates';
+import type { ViewSize } from '@/components/ui/ViewSize';
 import type { NormalizedPoint, OutputPlan } from '@modules/capture-engine/contract';
 
-import { isCompactPreview, type ViewSize } from '../layout/cameraLayout';
+import { isCompactPreview } from '../layout/cameraLayout';
 
 export const EXPOSURE_THUMB_SIZE = 24;
 

@@ -8,7 +8,7 @@ import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedC
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useStores } from '@/hooks/useStores';
-import { SAFE_ZONE_LABELS } from '@/text/cameraTexts';
+import { SAFE_ZONE_LABELS } from '@/text/labels';
 import { spacing } from '@/theme';
 
 const SAFE_ZONE_OPTIONS: SegmentOption<SafeZone | 'off'>[] = [

@@ -3,12 +3,11 @@ import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-
 import { useStore } from 'zustand';
 
 import { mapZoomToFraction } from '@/capture/zoomScale';
+import { createSliderProps } from '@/components/ui/sliderAccessibility';
 import { Text } from '@/components/ui/Text';
 import { useStores } from '@/hooks/useStores';
 import { formatZoom } from '@/text/cameraTexts';
 import { colors, radii, sizes, timings } from '@/theme';
-
-import { createSliderProps } from '../sliderAccessibility';
 
 /** On an 8× track, a screen reader doubles the zoom in three steps. */
 const STEP_FRACTION = 1 / 9;

@@ -1,3 +1,3 @@
-import appConfig from '../../../app.json';
+import appConfig from '../../app.json';
 
 export const APP_VERSION_LABEL = `${appConfig.expo.name} ${appConfig.expo.version}`;

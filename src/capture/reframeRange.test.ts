@@ -1,7 +1,6 @@
-import { translateCropRect } from '@/capture/reframe';
-
+import { translateCropRect } from './reframe';
 import { getReframeRange } from './reframeRange';
-import { buildCaps, buildPlan, buildSourceFormat } from '../../../../test/support/captureBuilders';
+import { buildCaps, buildPlan, buildSourceFormat } from '../../test/support/captureBuilders';
 
 function buildOutputs(width, height, deviceOrientation) {
   return buildPlan(buildCaps([buildSourceFormat(width, height)]), deviceOrientation);

@@ -6,13 +6,13 @@ import {
   TestInterruptedError,
   type TestReport,
 } from '@/deviceTest/runDeviceTest';
-import { describeFormat } from '@/text/describeFormat';
-import { formatCount, formatSize } from '@/text/formatters';
-import { CODEC_LABELS, MODE_LABELS, STABILIZATION_LABELS } from '@/text/labels';
-import { describeError } from '@/text/notices/errorNotices';
-import { STOP_REASON_TEXTS } from '@/text/stopReasons';
 
-import { listMetrics } from './metrics';
+import { listMetrics } from './deviceTestMetrics';
+import { describeFormat } from './formatDescriptions';
+import { formatCount, formatSize } from './formatters';
+import { CODEC_LABELS, MODE_LABELS, STABILIZATION_LABELS } from './labels';
+import { describeError } from './notices/errorNotices';
+import { STOP_REASON_TEXTS } from './stopReasons';
 
 const FAILURE_TEXTS: Record<CheckName, { summary: string; clause: string }> = {
   recording: { summary: 'Can’t record', clause: 'the recording failed' },

@@ -1,5 +1,5 @@
-import { describeVerdict, formatReport } from './reportText';
-import { createTestReport } from '../../../test/support/deviceTestHarness';
+import { describeVerdict, formatReport } from './deviceTestReport';
+import { createTestReport } from '../../test/support/deviceTestHarness';
 
 const device = 'single-lens';
 const SMALLEST_FORMAT = { lastFormatIds: { wide: 'wide-1280x720' } };

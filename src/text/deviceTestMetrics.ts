@@ -1,8 +1,9 @@
 import type { CheckName, Measurement } from '@/deviceTest/measurement';
 import type { FormatResult } from '@/deviceTest/runDeviceTest';
-import { formatSize } from '@/text/formatters';
-import { OUTPUT_KIND_LABELS } from '@/text/labels';
 import { OUTPUT_KINDS, type PixelSize } from '@modules/capture-engine/contract';
+
+import { formatSize } from './formatters';
+import { OUTPUT_KIND_LABELS } from './labels';
 
 /** One line of a format's result, on screen and in the shared report. */
 interface Metric {

@@ -1,8 +1,21 @@
-import type { CaptureFormat } from '@/capture/captureFormat';
+import type { CaptureFormat, FormatLens } from '@/capture/captureFormat';
 import { getAspectRatioName } from '@/capture/formatCatalog';
 import { getPixelCount } from '@/capture/geometry';
 import type { CaptureSetup } from '@/capture/resolveSettings';
-import { STABILIZATION_LABELS } from '@/text/labels';
+
+import { formatSize } from './formatters';
+import { MODE_LABELS, STABILIZATION_LABELS } from './labels';
+
+const FORMAT_LENS_LABELS: Record<FormatLens, string> = {
+  wide: MODE_LABELS.single,
+  both: MODE_LABELS.dual,
+  front: 'Front camera',
+};
+
+/** Names a format among those of every camera, as in "4032×3024 · Single lens". */
+export function describeFormat({ sensorSize, lens }: CaptureFormat): string {
+  return `${formatSize(sensorSize)} · ${FORMAT_LENS_LABELS[lens]}`;
+}
 
 /** Sensors are not 16:9, so a 16:9 stream is a crop even when it is the camera's largest. */
 export function describeShape({ lens, sensorSize, sources }: CaptureFormat): string | null {

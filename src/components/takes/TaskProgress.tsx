@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 import { useStores } from '@/hooks/useStores';
 import { spacing } from '@/theme';
-
-import { Button } from '../ui/Button';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
 
 const ACTION_LABELS = { export: 'Saving to Photos', delete: 'Deleting' };
 

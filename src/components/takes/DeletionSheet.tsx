@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useLibraryPrompt } from '@/hooks/useLibraryPrompt';
 import { useStores } from '@/hooks/useStores';
 import { type GalleryCell, getCellSelection, listCellFiles } from '@/takes/galleryCells';
 import type { DeletionPrompt } from '@/text/deletionPrompts';
-
-import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 
 interface DeletionSheetProps {
   /** Null closes the sheet. */

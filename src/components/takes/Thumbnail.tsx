@@ -5,11 +5,10 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { useServices } from '@/hooks/useServices';
 import type { MediaFile } from '@/takes/schema';
 import { colors } from '@/theme';
-
-import { Icon } from '../ui/Icon';
 
 interface ThumbnailProps {
   /** Undefined for a take without files. */

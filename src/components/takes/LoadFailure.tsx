@@ -1,9 +1,8 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useStores } from '@/hooks/useStores';
-
-import { EmptyState } from '../ui/EmptyState';
 
 export function LoadFailure() {
   const { libraryStore } = useStores();

@@ -1,6 +1,7 @@
-import { mapCropRectToPreview } from '@/capture/coordinates';
-import { rotateSize } from '@/capture/geometry';
 import type { OutputPlan } from '@modules/capture-engine/contract';
+
+import { mapCropRectToPreview } from './coordinates';
+import { rotateSize } from './geometry';
 
 /** A crop with less room than this fraction of the source never leaves the snap to center. */
 const MIN_SLACK_FRACTION = 0.03;

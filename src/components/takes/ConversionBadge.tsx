@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
+import { Badge } from '@/components/ui/Badge';
 import { useStores } from '@/hooks/useStores';
-
-import { Badge } from '../ui/Badge';
 
 /** Renders nothing unless the take is being converted or is queued for it. */
 export function ConversionBadge({ takeId, prefix = '' }: { takeId: string; prefix?: string }) {

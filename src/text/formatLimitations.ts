@@ -1,7 +1,8 @@
 import { canCarryLog, type CaptureFormat } from '@/capture/captureFormat';
 import type { FormatCatalog } from '@/capture/formatCatalog';
 import type { CaptureSetup } from '@/capture/resolveSettings';
-import { formatSize } from '@/text/formatters';
+
+import { formatSize } from './formatters';
 
 export function explainSingleCodec({ format, settings }: CaptureSetup): string {
   return settings.logEnabled && !canCarryLog('h264', format.logProfile)

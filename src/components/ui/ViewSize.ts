@@ -1,0 +1,5 @@
+/** In points. */
+export interface ViewSize {
+  width: number;
+  height: number;
+}
