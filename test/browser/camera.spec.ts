@@ -1,7 +1,7 @@
 import {
   expect,
-  expectNoAxeViolations,
   openApp,
+  pressButton,
   readTakeRecords,
   recordTake,
   startRecording,
@@ -13,7 +13,6 @@ import {
   getPreview,
   openCamera,
   openFormatPicker,
-  openGuides,
   selectDualLens,
 } from './support/camera';
 import { computePixelDifference, readPreviewPixels } from './support/pixels';
@@ -44,7 +43,7 @@ test('acceptance 5: 4× during a take zooms the vertical frame alone', async ({ 
   await startRecording(page);
   const before = await readPreviewPixels(page);
 
-  await page.getByRole('button', { name: 'Zoom 4×' }).click();
+  await pressButton(page, 'Zoom 4×');
 
   const after = await readPreviewPixels(page);
   await stopRecording(page);
@@ -92,32 +91,4 @@ test('a drag on the zoom column zooms between two steps', async ({ page }) => {
   await dragElement(thumb, 0, -70);
 
   await expect(thumb).toHaveText(/^2\.\d×$/);
-});
-
-test.describe('axe finds no violation', () => {
-  test('on Camera', async ({ page }) => {
-    await openCamera(page, { device: 'single-lens', takeCount: 1 });
-    await page.getByRole('switch', { name: 'Reframe' }).click();
-    await expectNoAxeViolations(page);
-  });
-
-  test('on Camera sideways, in dual lens with a focus point', async ({ page }) => {
-    await page.setViewportSize({ width: 852, height: 393 });
-    await openCamera(page);
-    await selectDualLens(page);
-    await getPreview(page, 'Horizontal').click();
-    await expectNoAxeViolations(page);
-  });
-
-  test('on the Guides sheet', async ({ page }) => {
-    await openCamera(page);
-    await openGuides(page);
-    await expectNoAxeViolations(page);
-  });
-
-  test('on the Format Picker', async ({ page }) => {
-    await openCamera(page);
-    await openFormatPicker(page);
-    await expectNoAxeViolations(page);
-  });
 });

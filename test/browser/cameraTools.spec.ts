@@ -1,13 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import {
+  chooseOption,
   demuxVideo,
   expect,
+  extendBannerTimeout,
+  getButton,
+  pressButton,
   readTakeRecords,
   recordTake,
   startRecording,
   test,
+  toggleSwitch,
   waitForMediaTime,
+  waitForPreview,
 } from './support';
 import {
   closeSheet,
@@ -16,7 +22,6 @@ import {
   lockFocus,
   openCamera,
   openGuides,
-  waitForPreview,
 } from './support/camera';
 import {
   computePixelDifference,
@@ -37,9 +42,9 @@ async function openCameraWithPausedClock(page: Page) {
 
 async function enableEveryGuide(page: Page) {
   await openGuides(page);
-  await page.getByRole('switch', { name: 'Thirds' }).click();
-  await page.getByRole('switch', { name: 'Level' }).click();
-  await page.getByRole('radio', { name: 'TikTok' }).click();
+  await toggleSwitch(page, 'Thirds');
+  await toggleSwitch(page, 'Level');
+  await chooseOption(page, 'TikTok');
   await closeSheet(page);
 }
 
@@ -47,7 +52,7 @@ test('the front camera mirrors its previews and not its files', async ({ page })
   await openCamera(page);
   const rearPreviews = await readPreviewPixels(page);
 
-  await page.getByRole('button', { name: 'Switch camera' }).click();
+  await pressButton(page, 'Switch camera');
   await recordTake(page, 200);
 
   // Both simulated cameras face one scene, with nearly the same field of view.
@@ -62,7 +67,7 @@ test('reframing changes the pixels of one file and not the other', async ({ page
   await recordTake(page, 200);
   const centered = await readRecordedPixels(page);
 
-  await page.getByRole('switch', { name: 'Reframe' }).click();
+  await toggleSwitch(page, 'Reframe');
   await dragElement(getPreview(page, 'Vertical'), 80, 0);
   await recordTake(page, 200);
 
@@ -85,7 +90,7 @@ test('guides never appear in the files', async ({ page }) => {
   expect(computePixelDifference(withoutGuides.horizontal, withGuides.horizontal)).toBeLessThan(1);
 });
 
-test('the level turns against the roll of the phone', async ({ page }) => {
+test('the level rotates against the roll of the device', async ({ page }) => {
   await openCamera(page);
   await enableEveryGuide(page);
 
@@ -99,14 +104,14 @@ test('the level turns against the roll of the phone', async ({ page }) => {
 
 test('the layout, the guides and the countdown survive a relaunch', async ({ page }) => {
   await openCamera(page);
-  await page.getByRole('button', { name: 'Switch layout' }).click();
-  await page.getByRole('button', { name: 'Countdown' }).click();
+  await pressButton(page, 'Switch layout');
+  await pressButton(page, 'Countdown');
   await enableEveryGuide(page);
 
   await openCamera(page);
 
   await expect(getPreview(page, 'Horizontal')).toHaveCSS('width', '369px');
-  await expect(page.getByRole('button', { name: 'Countdown' })).toHaveText('3s');
+  await expect(getButton(page, 'Countdown')).toHaveText('3s');
   await expect(page.getByTestId('thirds-guide')).toHaveCount(2);
   await expect(page.getByTestId('horizon-line')).toHaveCount(2);
   await expect(page.getByText('TikTok safe zone')).toBeVisible();
@@ -114,6 +119,7 @@ test('the layout, the guides and the countdown survive a relaunch', async ({ pag
 
 test('a microphone that is unplugged during a take shows a warning', async ({ page }) => {
   await openCamera(page, { fault: 'microphone-unplugged' });
+  await extendBannerTimeout(page);
 
   await startRecording(page);
 
@@ -126,11 +132,11 @@ test('a 3 s take with a 5 s pause in the middle is 3 s long in both files', asyn
   await waitForMediaTime(page, 0);
   await page.clock.fastForward(1500);
 
-  await page.getByRole('button', { name: 'Pause recording' }).click();
+  await pressButton(page, 'Pause recording');
   await page.clock.fastForward(5000);
-  await page.getByRole('button', { name: 'Resume recording' }).click();
+  await pressButton(page, 'Resume recording');
   await page.clock.fastForward(1500);
-  await page.getByRole('button', { name: 'Stop recording' }).click();
+  await pressButton(page, 'Stop recording');
 
   await page.clock.resume();
   await waitForPreview(page);
@@ -159,11 +165,11 @@ test('the torch turns on', async ({ page }) => {
   expect(await page.evaluate(() => fakeServices.captureEngine.session.isTorchEnabled)).toBe(true);
 });
 
-test('the tools open from one button on a narrow sideways screen', async ({ page }) => {
+test('the tools open from one button on a narrow landscape screen', async ({ page }) => {
   await page.setViewportSize({ width: 640, height: 360 });
   await openCamera(page);
 
-  await page.getByRole('button', { name: 'Tools' }).click();
+  await pressButton(page, 'Tools');
 
   await expect(page.getByRole('switch', { name: 'Torch' })).toBeInViewport({ ratio: 1 });
 });
@@ -171,18 +177,18 @@ test('the tools open from one button on a narrow sideways screen', async ({ page
 test.describe('a countdown', () => {
   test.beforeEach(async ({ page }) => {
     await openCameraWithPausedClock(page);
-    await page.getByRole('button', { name: 'Countdown' }).click();
+    await pressButton(page, 'Countdown');
     await startRecording(page);
   });
 
   test('starts the take after 3 s', async ({ page }) => {
     await page.clock.runFor(3000);
 
-    await expect(page.getByRole('button', { name: 'Stop recording' })).toBeEnabled();
+    await expect(getButton(page, 'Stop recording')).toBeEnabled();
   });
 
   test('records nothing once it is cancelled', async ({ page }) => {
-    await page.getByRole('button', { name: 'Cancel countdown' }).click();
+    await pressButton(page, 'Cancel countdown');
     await page.clock.runFor(3000);
 
     expect(await readTakeRecords(page)).toEqual([]);

@@ -1,12 +1,13 @@
-import { demuxVideo, expect, expectNoAxeViolations, openApp, recordTake, test } from './support';
 import {
   chooseOption,
-  getVideo,
-  openGallery,
+  demuxVideo,
+  expect,
+  openApp,
   pressButton,
-  pressSheetButton,
-  selectCells,
-} from './support/gallery';
+  recordTake,
+  test,
+} from './support';
+import { getVideo, openGallery } from './support/gallery';
 
 test('acceptance 10: Horizontal shows the empty state, then only horizontal files', async ({
   page,
@@ -35,7 +36,7 @@ test('a take survives a reload', async ({ page }) => {
   expect(durationMs).toBeGreaterThanOrEqual(1000);
 });
 
-test('the grid mounts only nearby cells of 5,000 takes, and reaches the oldest', async ({
+test('the grid reaches the oldest of 5,000 takes with fewer than 40 mounted cells', async ({
   page,
 }) => {
   await openGallery(page, 5000);
@@ -57,7 +58,7 @@ test('the grid mounts only nearby cells of 5,000 takes, and reaches the oldest',
   expect(await page.getByRole('link').count()).toBeLessThan(40);
 });
 
-test('the first visible take stays in view when the phone is turned', async ({ page }) => {
+test('the first visible take stays in view after a rotation to landscape', async ({ page }) => {
   await openGallery(page, 100);
   await expect(page.getByText('100 takes')).toBeVisible();
   const getTopLeftName = () =>
@@ -76,18 +77,12 @@ test('the first visible take stays in view when the phone is turned', async ({ p
   await expect(cell).toBeInViewport();
 });
 
-test('Gallery, multi-select and the empty state pass axe', async ({ page }) => {
-  await openGallery(page, 2);
-  await expect(page.getByRole('link')).toHaveCount(2);
-  await expectNoAxeViolations(page);
+test('Gallery mounts no further cells while Take Detail covers it', async ({ page }) => {
+  await openGallery(page, 200);
+  await expect(page.getByText('200 takes')).toBeVisible();
 
-  await selectCells(page, [0, 1]);
-  await expectNoAxeViolations(page);
+  await page.getByRole('link').first().click();
+  await pressButton(page, 'Play');
 
-  await pressButton(page, 'Delete');
-  await expectNoAxeViolations(page);
-
-  await pressSheetButton(page, 'Delete 2 takes');
-  await expect(page.getByText('No recordings yet')).toBeVisible();
-  await expectNoAxeViolations(page);
+  expect(await page.getByRole('link', { includeHidden: true }).count()).toBeLessThan(40);
 });

@@ -1,15 +1,19 @@
 import { existsSync } from 'node:fs';
 
-import type { Page, Request } from '@playwright/test';
+import type { Request } from '@playwright/test';
 
-import { expect, openApp, test } from './support';
 import {
   chooseOption,
-  enableLog,
+  expect,
+  getButton,
+  openApp,
   pressButton,
   pressSheetButton,
   recordTakeWithPhoto,
-} from './support/gallery';
+  requestAccess,
+  test,
+} from './support';
+import { enableLog } from './support/settings';
 
 /** The server answers any path, so the build directory decides what is an asset. */
 function isOwnAssetRequest(request: Request, baseUrl: string): boolean {
@@ -19,12 +23,6 @@ function isOwnAssetRequest(request: Request, baseUrl: string): boolean {
   return (
     origin === baseUrl && isPlainGet && existsSync(`build/preview${decodeURIComponent(pathname)}`)
   );
-}
-
-async function grantPermissions(page: Page) {
-  for (const name of [/^Allow camera/i, /^Allow microphone/i, /^Allow photos/i, 'Continue']) {
-    await page.getByRole('button', { name }).click();
-  }
 }
 
 test('acceptance 12: the whole flow works offline and requests only the app’s assets', async ({
@@ -37,10 +35,11 @@ test('acceptance 12: the whole flow works offline and requests only the app’s 
   context.on('request', (request) => requests.push(request));
   page.on('websocket', (socket) => socketUrls.push(socket.url()));
   await openApp(page, { permissions: undefined });
-  await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible();
+  await expect(getButton(page, 'Continue')).toBeVisible();
   await context.setOffline(true);
 
-  await grantPermissions(page);
+  await requestAccess(page, ['Camera', 'Microphone', 'Photos']);
+  await pressButton(page, 'Continue');
   await pressButton(page, 'Choose format');
   await page
     .getByRole('radio', { name: /1920×1080/ })
@@ -59,7 +58,7 @@ test('acceptance 12: the whole flow works offline and requests only the app’s 
   await pressButton(page, 'Share photo');
   await pressButton(page, 'Back');
   await pressButton(page, 'Save to Photos');
-  await expect(page.getByRole('button', { name: 'Saved to Photos' })).toBeEnabled();
+  await expect(getButton(page, 'Saved to Photos')).toBeEnabled();
   await pressButton(page, 'Delete');
   await pressSheetButton(page, 'Delete whole take');
   await pressSheetButton(page, 'Delete from Photos too');

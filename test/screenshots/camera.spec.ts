@@ -1,4 +1,11 @@
-import { expect, openApp, startRecording, waitForMediaTime } from '../browser/support';
+import {
+  expect,
+  getButton,
+  openApp,
+  pressButton,
+  startRecording,
+  waitForMediaTime,
+} from '../browser/support';
 import { captureState } from './support/captureState';
 import {
   dragElement,
@@ -13,18 +20,18 @@ captureState('camera-starting', async (page) => {
   await page.evaluate(() => {
     fakeServices.captureEngine.startPreview = () => new Promise(() => {});
   });
-  await page.getByRole('button', { name: 'Switch camera' }).click();
+  await pressButton(page, 'Switch camera');
 });
 
 captureState('camera-ready', async (page) => {
   await openCamera(page, { takeCount: 1 });
-  await expect(page.getByRole('button', { name: 'Open last take' })).toBeVisible();
+  await expect(getButton(page, 'Open last take')).toBeVisible();
 });
 
 captureState('camera-recording', async (page) => {
   await openCamera(page, { takeCount: 1 });
   await startRecording(page);
-  await page.getByRole('button', { name: 'Take photo' }).click();
+  await pressButton(page, 'Take photo');
   await waitForMediaTime(page, 1000);
 });
 
@@ -35,13 +42,13 @@ captureState('camera-saving', async (page) => {
   await page.evaluate(() => {
     fakeServices.captureEngine.stopRecording = () => fakeServices.captureEngine.pauseRecording();
   });
-  await page.getByRole('button', { name: 'Stop recording' }).click();
+  await pressButton(page, 'Stop recording');
 });
 
 captureState('camera-dual-lens', async (page) => {
   await openCamera(page, { scene: 'noon', takeCount: 1 });
   await selectDualLens(page);
-  await page.getByRole('button', { name: 'Zoom 2×' }).click();
+  await pressButton(page, 'Zoom 2×');
 });
 
 captureState('camera-stacked', (page) =>
@@ -106,10 +113,10 @@ captureState('camera-interrupted', async (page) => {
 
 captureState('camera-unavailable', async (page) => {
   await openApp(page, { fault: 'camera-unavailable' });
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
 });
 
 captureState('camera-no-formats', async (page) => {
   await openApp(page, { fault: 'no-formats' });
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
 });

@@ -1,4 +1,11 @@
-import { expect, startRecording, waitForMediaTime } from '../browser/support';
+import {
+  chooseOption,
+  expect,
+  pressButton,
+  startRecording,
+  toggleSwitch,
+  waitForMediaTime,
+} from '../browser/support';
 import { captureState } from './support/captureState';
 import {
   closeSheet,
@@ -13,33 +20,33 @@ import {
 captureState('camera-front', async (page) => {
   await openCamera(page);
   await selectDualLens(page);
-  await page.getByRole('button', { name: 'Switch camera' }).click();
+  await pressButton(page, 'Switch camera');
 });
 
 captureState('camera-reframe', async (page) => {
   await openCamera(page);
-  await page.getByRole('switch', { name: 'Reframe' }).click();
+  await toggleSwitch(page, 'Reframe');
   await dragElement(getPreview(page, 'Vertical'), 40, 0);
 });
 
 captureState('camera-guides-sheet', async (page) => {
   await openCamera(page);
   await openGuides(page);
-  await page.getByRole('switch', { name: 'Thirds' }).click();
+  await toggleSwitch(page, 'Thirds');
 });
 
 captureState('camera-thirds-and-level', async (page) => {
   await openCamera(page);
   await openGuides(page);
-  await page.getByRole('switch', { name: 'Thirds' }).click();
-  await page.getByRole('switch', { name: 'Level' }).click();
+  await toggleSwitch(page, 'Thirds');
+  await toggleSwitch(page, 'Level');
   await closeSheet(page);
 });
 
 captureState('camera-safe-zone', async (page) => {
   await openCamera(page, { scene: 'dusk' });
   await openGuides(page);
-  await page.getByRole('radio', { name: 'TikTok' }).click();
+  await chooseOption(page, 'TikTok');
   await closeSheet(page);
 });
 
@@ -56,18 +63,18 @@ captureState('camera-paused', async (page) => {
   await openCamera(page);
   await startRecording(page);
   await waitForMediaTime(page, 1000);
-  await page.getByRole('button', { name: 'Pause recording' }).click();
+  await pressButton(page, 'Pause recording');
 });
 
 captureState('camera-lock-and-torch', async (page) => {
   await openCamera(page, { scene: 'dusk' });
-  await page.getByRole('switch', { name: 'Torch' }).click();
+  await toggleSwitch(page, 'Torch');
   await lockFocus(getPreview(page, 'Horizontal'));
 });
 
 captureState('camera-countdown', async (page) => {
   await openCamera(page);
-  await page.getByRole('button', { name: 'Countdown' }).click();
-  await page.getByRole('button', { name: 'Countdown' }).click();
+  await pressButton(page, 'Countdown');
+  await pressButton(page, 'Countdown');
   await startRecording(page);
 });

@@ -2,11 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { captureState } from './support/captureState';
 import type { Scenario } from '../../dev/browser/scenario';
-import { openApp, recordTake, waitForMediaTime } from '../browser/support';
+import {
+  openApp,
+  pressButton,
+  recordTake,
+  toggleSwitch,
+  waitForMediaTime,
+} from '../browser/support';
 
 async function startTest(page: Page, scenario: Scenario, buttonName = 'Test this format') {
   await openApp(page, scenario, '/device-test');
-  await page.getByRole('button', { name: buttonName }).click();
+  await pressButton(page, buttonName);
 }
 
 async function finishTest(page: Page, scenario: Scenario, buttonName?: string) {
@@ -38,11 +44,11 @@ captureState('device-test-camera-unavailable', (page) =>
 captureState('device-test-converting', async (page) => {
   await openApp(page, {}, '/settings');
   await page.evaluate(() => void fakeServices.mediaProcessor.suspendConversion());
-  await page.getByRole('switch', { name: 'Record in log' }).click();
-  await page.getByRole('switch', { name: 'Convert log' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await toggleSwitch(page, 'Record in log');
+  await toggleSwitch(page, 'Convert log');
+  await pressButton(page, 'Back');
   await recordTake(page);
-  await page.getByRole('button', { name: 'Open settings' }).click();
-  await page.getByRole('button', { name: 'Test this phone' }).click();
+  await pressButton(page, 'Open settings');
+  await pressButton(page, 'Test this phone');
   await page.getByText('A take is converting').waitFor();
 });

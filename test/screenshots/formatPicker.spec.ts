@@ -1,4 +1,4 @@
-import { expect } from '../browser/support';
+import { expect, pressButton } from '../browser/support';
 import { captureState } from './support/captureState';
 import {
   openCamera,
@@ -20,7 +20,7 @@ captureState('format-picker-dual-lens', async (page) => {
 
 captureState('format-picker-front-camera', async (page) => {
   await openCamera(page);
-  await page.getByRole('button', { name: 'Switch camera' }).click();
+  await pressButton(page, 'Switch camera');
   await openFormatPicker(page);
 });
 

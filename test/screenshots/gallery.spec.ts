@@ -1,20 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { captureState } from './support/captureState';
-import { expect } from '../browser/support';
-import {
-  chooseOption,
-  openGallery,
-  pressButton,
-  pressSheetButton,
-  selectCells,
-} from '../browser/support/gallery';
+import { chooseOption, expect, pressButton, pressSheetButton } from '../browser/support';
+import { openGallery, selectCells } from '../browser/support/gallery';
 
 /** Runs `prepareServices` in the page before the app first uses them. */
 function prepareLaunch(page: Page, prepareServices: (services: typeof fakeServices) => void) {
-  return page.addInitScript(`
-    Object.defineProperty(globalThis, 'fakeServices', { set: ${prepareServices} });
-  `);
+  return page.addInitScript(
+    `globalThis.onServicesCreated = () => (${prepareServices})(fakeServices);`,
+  );
 }
 
 async function openFilter(page: Page, filter: string) {

@@ -1,11 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { captureState } from './support/captureState';
-import { openApp } from '../browser/support';
-
-async function requestAccess(page: Page, names: string[]) {
-  for (const name of names) await page.getByRole('button', { name: `Allow ${name}` }).click();
-}
+import { getButton, openApp, requestAccess, returnToForeground } from '../browser/support';
 
 captureState('permissions-not-asked', (page) => openApp(page, { permissions: undefined }));
 
@@ -33,7 +27,7 @@ captureState('permissions-revoked', async (page) => {
   await page.evaluate(() => {
     fakeServices.permissions.setStatus('camera', 'denied');
     fakeServices.permissions.setStatus('microphone', 'denied');
-    document.dispatchEvent(new Event('visibilitychange'));
   });
-  await page.getByRole('button', { name: 'Open Settings' }).waitFor();
+  await returnToForeground(page);
+  await getButton(page, 'Open Settings').waitFor();
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureState } from './support/captureState';
-import { openApp } from '../browser/support';
+import { openApp, pressButton } from '../browser/support';
 
 function scrollToText(page: Page, text: string | RegExp) {
   return page.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -9,9 +9,9 @@ function scrollToText(page: Page, text: string | RegExp) {
 
 async function openSettingsWithFormat(page: Page, sensorSize: string) {
   await openApp(page);
-  await page.getByRole('button', { name: 'Choose format' }).click();
+  await pressButton(page, 'Choose format');
   await page.getByRole('radio', { name: new RegExp(`^${sensorSize}`) }).click();
-  await page.getByRole('button', { name: 'Open settings' }).click();
+  await pressButton(page, 'Open settings');
 }
 
 captureState('settings', (page) => openApp(page, {}, '/settings'));

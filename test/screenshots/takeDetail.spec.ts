@@ -1,28 +1,32 @@
 import type { Page } from '@playwright/test';
 
 import { captureState } from './support/captureState';
-import { expect, openApp } from '../browser/support';
 import {
   chooseOption,
-  openSampleTake,
+  expect,
+  openApp,
   pressButton,
   pressSheetButton,
   returnToForeground,
-  tapScrubber,
-} from '../browser/support/gallery';
+} from '../browser/support';
+import { openSampleTake, tapScrubber } from '../browser/support/gallery';
 import type { SampleName } from '../support/sampleTakes';
 
-function waitForPictures(page: Page) {
+function waitForVideoFrames(page: Page) {
   return page.waitForFunction(() =>
     [...document.querySelectorAll('video')].every((video) => video.readyState >= 2),
   );
 }
 
-function captureTake(name: string, sample: SampleName, act?: (page: Page) => Promise<unknown>) {
+function captureTake(
+  name: string,
+  sample: SampleName,
+  arrangeState?: (page: Page) => Promise<unknown>,
+) {
   captureState(`take-${name}`, async (page) => {
     await openSampleTake(page, sample);
-    await act?.(page);
-    await waitForPictures(page);
+    await arrangeState?.(page);
+    await waitForVideoFrames(page);
   });
 }
 

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { openApp } from './app';
+import { openApp, waitForPreview } from './app';
+import { getButton, pressButton } from './controls';
 import type { Scenario } from '../../../dev/browser/scenario';
 import type { Preferences } from '../../../src/capture/preferences';
 import type { Settings } from '../../../src/capture/settings';
@@ -25,10 +26,6 @@ export async function openCameraWithState(
   await openCamera(page, scenario);
 }
 
-export async function waitForPreview(page: Page) {
-  await expect(page.getByRole('button', { name: 'Start recording' })).toBeEnabled();
-}
-
 export function getPreview(page: Page, outputLabel: 'Vertical' | 'Horizontal') {
   return page.getByRole('img', { name: `${outputLabel} preview` });
 }
@@ -39,12 +36,12 @@ export async function selectDualLens(page: Page) {
 }
 
 export async function openFormatPicker(page: Page) {
-  await page.getByRole('button', { name: 'Choose format' }).click();
+  await pressButton(page, 'Choose format');
   await expect(page.getByRole('radiogroup', { name: 'Formats' })).toBeInViewport();
 }
 
 export async function openGuides(page: Page) {
-  await page.getByRole('button', { name: 'Guides' }).click();
+  await pressButton(page, 'Guides');
   await expect(page.getByRole('switch', { name: 'Thirds' })).toBeInViewport();
 }
 
@@ -69,6 +66,6 @@ export async function lockFocus(preview: Locator) {
   const page = preview.page();
   await preview.hover();
   await page.mouse.down();
-  await expect(page.getByRole('button', { name: 'Auto focus and exposure' })).toBeVisible();
+  await expect(getButton(page, 'Auto focus and exposure')).toBeVisible();
   await page.mouse.up();
 }

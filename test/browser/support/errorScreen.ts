@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openApp } from './app';
+import { pressButton } from './controls';
 
 /** Opens a screen whose effect throws, and waits for the error boundary. */
 export async function openErrorScreen(page: Page) {
@@ -10,6 +11,6 @@ export async function openErrorScreen(page: Page) {
       throw new Error('Simulated failure in an effect');
     };
   });
-  await page.getByRole('button', { name: 'Open Camera' }).click();
+  await pressButton(page, 'Open Camera');
   await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
 }

@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 
-export * from './accessibility';
 export * from './app';
+export * from './controls';
 export * from './fixtures';
 export * from './media';
