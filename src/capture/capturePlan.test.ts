@@ -1,14 +1,15 @@
 import { requiresRestart } from './capturePlan';
 import { DEVICE_PROFILES } from '../../dev/devices';
-import { assertProperty, buildPlan, outputPlanArbitrary } from '../../test/support/captureBuilders';
+import { assertProperty } from '../../test/support/assertProperty';
+import { buildPlan, outputPlanArbitrary } from '../../test/support/captureBuilders';
 
 const CAPS = DEVICE_PROFILES['all-capabilities'];
-const TALL_SENSOR_RECT = { x: 1166, y: 0, width: 1700, height: 3024 };
-const WIDE_SENSOR_RECT = { x: 0, y: 378, width: 4032, height: 2268 };
+const FULL_HEIGHT_CROP = { x: 1166, y: 0, width: 1700, height: 3024 };
+const FULL_WIDTH_CROP = { x: 0, y: 378, width: 4032, height: 2268 };
 
 it.each([
-  ['landscapeLeft', TALL_SENSOR_RECT, WIDE_SENSOR_RECT],
-  ['portrait', WIDE_SENSOR_RECT, TALL_SENSOR_RECT],
+  ['landscapeLeft', FULL_HEIGHT_CROP, FULL_WIDTH_CROP],
+  ['portrait', FULL_WIDTH_CROP, FULL_HEIGHT_CROP],
 ])('crops in sensor coordinates in %s', (deviceOrientation, verticalRect, horizontalRect) => {
   expect(buildPlan(CAPS, deviceOrientation)).toMatchObject({
     vertical: { cropRect: verticalRect },
@@ -20,7 +21,7 @@ it('scales the full crop to the stabilized size instead of cropping again', () =
   const plan = buildPlan(CAPS, 'landscapeLeft', { stabilization: 'standard' });
 
   expect(plan.vertical).toMatchObject({
-    cropRect: TALL_SENSOR_RECT,
+    cropRect: FULL_HEIGHT_CROP,
     outputSize: { width: 1530, height: 2722 },
   });
 });
@@ -32,7 +33,7 @@ it('records vertical from the main camera and horizontal from the ultra-wide in 
   });
 });
 
-it('rotates the file but not the preview of an upside-down phone', () => {
+it('rotates the file but not the preview in portraitUpsideDown', () => {
   expect(buildPlan(CAPS, 'portraitUpsideDown').vertical).toMatchObject({
     rotationDeg: 270,
     previewRotationDeg: 90,

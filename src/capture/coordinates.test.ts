@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { mapCropRectToPreview, mapPreviewPointToSensor } from './coordinates';
-import { assertProperty, outputPlanArbitrary } from '../../test/support/captureBuilders';
+import { assertProperty } from '../../test/support/assertProperty';
+import { outputPlanArbitrary } from '../../test/support/captureBuilders';
 
 function buildOutput(previewRotationDeg, isPreviewMirrored) {
   return {

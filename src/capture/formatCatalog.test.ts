@@ -5,8 +5,8 @@ import { formatSize } from '@/text/formatters';
 import { getFileSizes } from './captureFormat';
 import { buildFormatCatalog } from './formatCatalog';
 import { DEVICE_PROFILES } from '../../dev/devices';
+import { assertProperty } from '../../test/support/assertProperty';
 import {
-  assertProperty,
   buildCamera,
   buildCaps,
   buildDualCaps,

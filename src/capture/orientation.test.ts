@@ -28,7 +28,7 @@ describe('detectDeviceOrientation', () => {
     expect(detectDeviceOrientation(buildGravity(angleDeg), previous)).toBe(expected);
   });
 
-  it('keeps the previous orientation while the phone lies flat', () => {
+  it('keeps the previous orientation while gravity is along the z axis', () => {
     expect(detectDeviceOrientation({ x: 0, y: -0.2, z: -0.98 }, 'landscapeRight')).toBe(
       'landscapeRight',
     );

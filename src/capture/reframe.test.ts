@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { translateCropRect } from './reframe';
 import { DEVICE_PROFILES } from '../../dev/devices';
-import { assertProperty, buildPlan, outputPlanArbitrary } from '../../test/support/captureBuilders';
+import { assertProperty } from '../../test/support/assertProperty';
+import { buildPlan, outputPlanArbitrary } from '../../test/support/captureBuilders';
 
 // A 1700×3024 crop at x = 1166 of a 4032×3024 sensor.
 const OUTPUT = buildPlan(DEVICE_PROFILES['all-capabilities'], 'landscapeLeft').vertical;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { listZoomSteps, mapFractionToZoom, mapZoomToFraction } from './zoomScale';
-import { assertProperty } from '../../test/support/captureBuilders';
+import { assertProperty } from '../../test/support/assertProperty';
 
 it.each([
   [8, [1, 2, 4, 8]],

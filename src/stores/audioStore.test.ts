@@ -45,7 +45,7 @@ it.each([
   expect(app.audioStore.getState().warning).toBe(expectedWarning);
 });
 
-it('ends the silence warning at the first sound', async () => {
+it('ends the silence warning at the first audible peak', async () => {
   const app = await launchStores({ fault: 'microphone-silent' });
   await advanceTime(5000);
   app.services.setFault(null);

@@ -1,6 +1,6 @@
 import { buildCamera, buildCaps, buildSourceFormat } from '../../test/support/captureBuilders';
 import { flushWork } from '../../test/support/fakeClock';
-import { launchStores, listNotices, startTake } from '../../test/support/launchStores';
+import { launchStores, launchWithActiveTake, listNotices } from '../../test/support/launchStores';
 
 const DUAL_LENS = { settings: { lastMode: 'dual' } };
 const CENTER = { x: 0.5, y: 0.5 };
@@ -49,8 +49,7 @@ describe('zoom', () => {
 
 describe('the torch', () => {
   it('turns on during a take', async () => {
-    const app = await launchStores();
-    await startTake(app);
+    const app = await launchWithActiveTake();
 
     await app.controlStore.toggleTorch();
 
@@ -199,10 +198,10 @@ describe('reframing', () => {
   const CENTERED_CROP = { x: 0, y: 378, width: 4032, height: 2268 };
   const LEFTMOST_CROP = { ...CENTERED_CROP, y: 756 };
   const FULL_DRAG_RIGHT = { x: 1, y: 0 };
+  const LANDSCAPE_GRAVITY = { x: -1, y: 0, z: 0 };
 
   it('changes only the dragged crop during a take', async () => {
-    const app = await launchStores();
-    await startTake(app);
+    const app = await launchWithActiveTake();
     const { plan } = getSession(app);
 
     await dragCrop(app, 'vertical', FULL_DRAG_RIGHT);
@@ -240,12 +239,21 @@ describe('reframing', () => {
     expect(getSession(app).getMetering('vertical').focusPoint).toEqual({ x: 0.5, y: 0.625 });
   });
 
-  it('recenters and ends the drag when the phone is turned', async () => {
+  it('recenters when the orientation changes', async () => {
     const app = await launchStores();
     await dragCrop(app, 'vertical', FULL_DRAG_RIGHT);
-    app.setupStore.applyGravity({ x: -1, y: 0, z: 0 });
 
-    await app.controlStore.dragCrop('vertical', { x: -1, y: 0 });
+    app.setupStore.applyGravity(LANDSCAPE_GRAVITY);
+
+    expect(app.controlStore.getState().cropRects).toEqual({});
+  });
+
+  it('ignores the rest of a drag that began in another orientation', async () => {
+    const app = await launchStores();
+    app.controlStore.beginCropDrag('vertical');
+    app.setupStore.applyGravity(LANDSCAPE_GRAVITY);
+
+    await app.controlStore.dragCrop('vertical', FULL_DRAG_RIGHT);
 
     expect(app.controlStore.getState().cropRects).toEqual({});
   });

@@ -1,5 +1,6 @@
 import { flushWork } from '../../test/support/fakeClock';
 import {
+  getPhase,
   getRecord,
   launchStores,
   listNotices,
@@ -8,9 +9,7 @@ import {
   stopTake,
 } from '../../test/support/launchStores';
 import { logCalls, suspendCalls } from '../../test/support/serviceCalls';
-import { listLocalNames } from '../../test/support/storedData';
-
-const ORIGINALS = ['horizontal.mov', 'vertical.mov'];
+import { listLocalNames, ORIGINAL_VIDEO_NAMES } from '../../test/support/storedData';
 
 async function launchWithLogTake(settings) {
   const app = await launchStores({
@@ -96,7 +95,7 @@ describe('a conversion', () => {
 
     await app.conversionStore.convertTake(takeId);
 
-    expect(listLocalNames(app)).toEqual(ORIGINALS);
+    expect(listLocalNames(app)).toEqual(ORIGINAL_VIDEO_NAMES);
   });
 
   it('says that the original is safe when it fails', async () => {
@@ -231,7 +230,7 @@ describe('a new recording', () => {
     void app.recorder.startRecording();
     await flushWork();
 
-    expect(app.recordingStore.getState().phase).toBe('starting');
+    expect(getPhase(app)).toBe('starting');
   });
 
   it('is followed by the conversion that it stopped', async () => {

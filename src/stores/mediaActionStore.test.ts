@@ -7,9 +7,11 @@ import {
   recordTake,
 } from '../../test/support/launchStores';
 import { logCalls, rejectNextCall, suspendCalls } from '../../test/support/serviceCalls';
-import { listLocalNames, listStoredRecords } from '../../test/support/storedData';
-
-const BOTH_VIDEOS = ['horizontal.mov', 'vertical.mov'];
+import {
+  listLocalNames,
+  listStoredRecords,
+  ORIGINAL_VIDEO_NAMES,
+} from '../../test/support/storedData';
 
 async function launchWithTake(saveTarget, settings) {
   const app = await launchStores({ settings: { saveTarget, ...settings } });
@@ -70,7 +72,7 @@ describe('deleting a take', () => {
 
     await app.mediaActionStore.deleteMedia([{ takeId }], 'delete');
 
-    expect(listLocalNames(app)).toEqual(BOTH_VIDEOS);
+    expect(listLocalNames(app)).toEqual(ORIGINAL_VIDEO_NAMES);
   });
 
   it('asks for full access when library copies cannot be deleted', async () => {
@@ -131,7 +133,7 @@ describe('deleting a take', () => {
 
     await app.mediaActionStore.deleteMedia([{ takeId: take.id }], 'keep');
 
-    expect(listLocalNames(app)).toEqual(BOTH_VIDEOS);
+    expect(listLocalNames(app)).toEqual(ORIGINAL_VIDEO_NAMES);
   });
 });
 

@@ -1,5 +1,7 @@
 import { advanceTime, flushWork } from '../../test/support/fakeClock';
 import {
+  dismissNotices,
+  getPhase,
   getRecord,
   launchStores,
   launchWithActiveTake,
@@ -11,8 +13,6 @@ import {
 } from '../../test/support/launchStores';
 import { rejectNextCall, suspendCalls } from '../../test/support/serviceCalls';
 import { listLocalNames, listStoredRecords } from '../../test/support/storedData';
-
-const getPhase = (app) => app.recordingStore.getState().phase;
 
 describe('starting', () => {
   it('stores the take before it calls the engine', async () => {
@@ -127,7 +127,7 @@ describe('pausing', () => {
 });
 
 describe('a stop that the engine does not report', () => {
-  /** The engine stays silent until `releaseEngine` lets the preview restart end the take. */
+  /** The engine emits no result until `releaseEngine` lets the preview restart end the take. */
   async function launchWithIgnoredStop(options) {
     const app = await launchWithActiveTake(options);
     jest.spyOn(app.services.captureEngine, 'stopRecording').mockResolvedValueOnce();
@@ -205,7 +205,7 @@ describe('a stop that the engine does not report', () => {
 it('does not announce a reported stop again at the timeout', async () => {
   const app = await launchStores({ fault: 'one-file-invalid' });
   await recordTake(app);
-  app.noticeStore.dismissNotice(listNotices(app)[0]);
+  dismissNotices(app);
 
   await advanceTime(15_000);
 

@@ -8,20 +8,22 @@ import {
   stopTake,
 } from '../../test/support/launchStores';
 import { logCalls, rejectNextCall, suspendCalls } from '../../test/support/serviceCalls';
-import { listLocalNames, listStoredRecords } from '../../test/support/storedData';
-
-const BOTH_VIDEOS = ['horizontal.mov', 'vertical.mov'];
+import {
+  listLocalNames,
+  listStoredRecords,
+  ORIGINAL_VIDEO_NAMES,
+} from '../../test/support/storedData';
 
 const countAssets = (app) => app.services.storage.assets.size;
 const launchWithTarget = (saveTarget, options) =>
   launchStores({ settings: { saveTarget }, ...options });
 
 describe.each([
-  { saveTarget: 'app', localNames: BOTH_VIDEOS, assetCount: 0 },
-  { saveTarget: 'both', localNames: BOTH_VIDEOS, assetCount: 2 },
+  { saveTarget: 'app', localNames: ORIGINAL_VIDEO_NAMES, assetCount: 0 },
+  { saveTarget: 'both', localNames: ORIGINAL_VIDEO_NAMES, assetCount: 2 },
   { saveTarget: 'photos', localNames: [], assetCount: 2 },
 ])('target $saveTarget', ({ saveTarget, ...expected }) => {
-  it('puts the videos where it says', async () => {
+  it('stores the videos in the selected locations', async () => {
     const app = await launchWithTarget(saveTarget);
 
     await recordTake(app);
@@ -62,7 +64,7 @@ it('converts nothing unless automatic conversion is on', async () => {
 
   await recordTake(app);
 
-  expect(listLocalNames(app)).toEqual(BOTH_VIDEOS);
+  expect(listLocalNames(app)).toEqual(ORIGINAL_VIDEO_NAMES);
 });
 
 it('lets the next take start while a library copy runs', async () => {
@@ -108,8 +110,8 @@ describe('target photos', () => {
 
   it.each([
     ['limited', []],
-    ['addOnly', BOTH_VIDEOS],
-    ['denied', BOTH_VIDEOS],
+    ['addOnly', ORIGINAL_VIDEO_NAMES],
+    ['denied', ORIGINAL_VIDEO_NAMES],
   ])('with %s access keeps %j', async (state, expectedNames) => {
     const app = await launchWithTarget('photos');
     app.services.permissions.setStatus('library', state);
@@ -125,7 +127,7 @@ describe('target photos', () => {
 
     await recordTake(app);
 
-    expect(listLocalNames(app)).toEqual(BOTH_VIDEOS);
+    expect(listLocalNames(app)).toEqual(ORIGINAL_VIDEO_NAMES);
   });
 
   it('keeps a video that has grown since its library copy was made', async () => {

@@ -1,9 +1,13 @@
 import { advanceTime } from '../../test/support/fakeClock';
-import { launchStores, listNotices, recordTake, startTake } from '../../test/support/launchStores';
-
-function dismissNotices(app) {
-  listNotices(app).forEach(app.noticeStore.dismissNotice);
-}
+import {
+  dismissNotices,
+  getPhase,
+  launchStores,
+  launchWithActiveTake,
+  listNotices,
+  recordTake,
+  startTake,
+} from '../../test/support/launchStores';
 
 it('shows no warning during an ordinary take', async () => {
   const app = await launchStores();
@@ -25,12 +29,11 @@ it.each([
   await startTake(app, 6000);
 
   expect(listNotices(app)).toMatchObject([{ title: expectedTitle }]);
-  expect(app.recordingStore.getState().phase).toBe('recording');
+  expect(getPhase(app)).toBe('recording');
 });
 
-it('warns when the phone gets hot in the middle of a take', async () => {
-  const app = await launchStores();
-  await startTake(app);
+it('warns when the thermal state becomes serious during a take', async () => {
+  const app = await launchWithActiveTake();
 
   await app.services.captureEngine.simulateThermalState('serious');
 
@@ -47,8 +50,7 @@ it('ignores two dropped frames', async () => {
 });
 
 it('does not repeat a dismissed warning in the same take', async () => {
-  const app = await launchStores({ fault: 'hot-phone' });
-  await startTake(app);
+  const app = await launchWithActiveTake({ fault: 'hot-phone' });
   dismissNotices(app);
 
   await advanceTime(2000);
@@ -66,9 +68,8 @@ it('warns again in the next take', async () => {
   expect(listNotices(app)).toMatchObject([{ title: 'Your phone is getting hot' }]);
 });
 
-it('withdraws a warning when the stop that it announced comes', async () => {
-  const app = await launchStores({ fault: 'hot-phone' });
-  await startTake(app);
+it('replaces the thermal warning with the notice of the stop', async () => {
+  const app = await launchWithActiveTake({ fault: 'hot-phone' });
 
   await app.services.captureEngine.simulateThermalState('critical');
   await advanceTime(0);

@@ -1,9 +1,11 @@
 import { advanceTime, flushWork } from '../../test/support/fakeClock';
-import { getRecord, launchStores, listNotices, startTake } from '../../test/support/launchStores';
-
-function getPhase(app) {
-  return app.recordingStore.getState().phase;
-}
+import {
+  getPhase,
+  getRecord,
+  launchStores,
+  launchWithActiveTake,
+  listNotices,
+} from '../../test/support/launchStores';
 
 async function launchWithCountdown(countdownSeconds, options) {
   const app = await launchStores(options);
@@ -80,8 +82,7 @@ describe('a hardware button', () => {
   });
 
   it('stops a take', async () => {
-    const app = await launchStores();
-    await startTake(app);
+    const app = await launchWithActiveTake();
 
     await pressHardwareButton(app);
 

@@ -19,13 +19,12 @@ async function createRepository(minutes = []) {
   return { entries, keyValueStore, repository: new TakeRepository(keyValueStore) };
 }
 
-const createRange = (length) => Array.from({ length }, (_, index) => index);
 const listIds = (repository) => repository.store.getState().records.map(({ take }) => take.id);
 const ignoreBatch = async () => {};
 
 describe('loading', () => {
   it('reads batches of 50, newest first', async () => {
-    const { repository } = await createRepository(createRange(120));
+    const { repository } = await createRepository([...Array(120).keys()]);
     const batches = [];
 
     await repository.loadRecords(async (records) => {
@@ -36,7 +35,7 @@ describe('loading', () => {
   });
 
   it('publishes each batch before it reads the next', async () => {
-    const { repository } = await createRepository(createRange(120));
+    const { repository } = await createRepository([...Array(120).keys()]);
     const publishedCounts = [];
 
     await repository.loadRecords(async () => {

@@ -1,4 +1,5 @@
 import {
+  getPhase,
   getRecord,
   launchStores,
   launchWithActiveTake,
@@ -8,9 +9,11 @@ import {
   stopTake,
 } from '../../test/support/launchStores';
 import { rejectNextCall, suspendCalls } from '../../test/support/serviceCalls';
-import { listLocalNames, listStoredRecords } from '../../test/support/storedData';
-
-const getPhase = (app) => app.recordingStore.getState().phase;
+import {
+  listLocalNames,
+  listStoredRecords,
+  ORIGINAL_VIDEO_NAMES,
+} from '../../test/support/storedData';
 
 it('stores a complete take with the probed size of each video', async () => {
   const app = await launchWithActiveTake();
@@ -28,7 +31,7 @@ it('stores a complete take with the probed size of each video', async () => {
   ]);
 });
 
-it('keeps the screen locked until the files are probed', async () => {
+it('stays in phase finalizing until the files are probed', async () => {
   const app = await launchWithActiveTake();
   suspendCalls(app.services.mediaProcessor, 'probeVideo');
 
@@ -63,7 +66,7 @@ it('keeps both videos of a take that a writer error has failed', async () => {
   });
 });
 
-it('unlocks the screen with a notice when the record cannot be written', async () => {
+it('returns to phase idle with a notice when the record cannot be written', async () => {
   const app = await launchWithActiveTake();
   rejectNextCall(app.services.keyValueStore, 'setItem');
 
@@ -92,7 +95,7 @@ it('keeps the files of a take that had frames when no probe finds a video', asyn
 
   await stopTake(app);
 
-  expect(listLocalNames(app)).toEqual(['horizontal.mov', 'vertical.mov']);
+  expect(listLocalNames(app)).toEqual(ORIGINAL_VIDEO_NAMES);
 });
 
 it('keeps the photo of a take that was stopped before its first frame', async () => {

@@ -1,5 +1,5 @@
-import { readKotlinSource, readKotlinSurface } from './readKotlinSurface';
-import { readSwiftSource, readSwiftSurface } from './readSwiftSurface';
+import { KOTLIN_SYNTAX, SWIFT_SYNTAX } from './nativeSyntax';
+import { readNativeSource, readNativeSurface } from './readNativeSurface';
 import { readTypeScriptSurface } from './readTypeScriptSurface';
 
 const contract = readTypeScriptSurface();
@@ -9,26 +9,16 @@ const androidRecords = Object.fromEntries(
   Object.entries(contract.records).filter(([name]) => name !== 'CapturePermissionResponse'),
 );
 
-const ENGINES = [
-  {
-    language: 'Swift',
-    source: readSwiftSource(),
-    readSurface: readSwiftSurface,
-    expected: contract,
-  },
-  {
-    language: 'Kotlin',
-    source: readKotlinSource(),
-    readSurface: readKotlinSurface,
-    expected: { ...contract, records: androidRecords },
-  },
-];
+describe.each([
+  { language: 'Swift', syntax: SWIFT_SYNTAX, expected: contract },
+  { language: 'Kotlin', syntax: KOTLIN_SYNTAX, expected: { ...contract, records: androidRecords } },
+])('the $language engine', ({ syntax, expected }) => {
+  const source = readNativeSource(syntax);
 
-describe.each(ENGINES)('the $language engine', ({ source, readSurface, expected }) => {
   it.each(['functions', 'events', 'records', 'enums', 'viewProps'] as const)(
     'declares the %s of the contract',
     (part) => {
-      expect(readSurface(source)[part]).toEqual(expected[part]);
+      expect(readNativeSurface(source, syntax)[part]).toEqual(expected[part]);
     },
   );
 
@@ -40,7 +30,7 @@ describe.each(ENGINES)('the $language engine', ({ source, readSurface, expected 
     ['enums', 'ERR_FILE_ACCESS'],
     ['viewProps', 'outputKind'],
   ] as const)('differs in its %s once %s is renamed', (part, name) => {
-    const surface = readSurface(source.replaceAll(name, 'renamed'));
+    const surface = readNativeSurface(source.replaceAll(name, 'renamed'), syntax);
 
     expect(surface[part]).not.toEqual(expected[part]);
   });

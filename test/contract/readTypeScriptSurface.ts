@@ -1,11 +1,8 @@
-import path from 'node:path';
-
 import * as ts from 'typescript';
 
 import type { EngineSurface } from './EngineSurface';
-import { MODULE_DIRECTORY } from './nativeSource';
 
-const ENTRY_PATH = path.join(MODULE_DIRECTORY, 'contract/index.ts');
+const ENTRY_PATH = 'modules/capture-engine/contract/index.ts';
 
 /** Reads the functions and events of the contract, and every record and enum that they reach. */
 export function readTypeScriptSurface(): EngineSurface {

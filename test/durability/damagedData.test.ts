@@ -5,10 +5,10 @@ import { advanceTime } from '../support/fakeClock';
 import {
   getRecord,
   launchStores,
+  launchWithActiveTake,
   listRecords,
   recordTake,
   relaunchStores,
-  startTake,
   stopTake,
 } from '../support/launchStores';
 import { listLocalNames, movePath } from '../support/storedData';
@@ -93,8 +93,9 @@ it('resets only the invalid field of the settings', async () => {
 
 describe('after the key-value store was emptied', () => {
   async function launchWithEmptiedStore() {
-    const app = await launchStores({ settings: { logEnabled: true, autoConvertRec709: true } });
-    await startTake(app);
+    const app = await launchWithActiveTake({
+      settings: { logEnabled: true, autoConvertRec709: true },
+    });
     await app.recorder.takePhoto();
     await stopTake(app);
     await advanceTime(5000);

@@ -5,7 +5,8 @@ import { flushWork } from '../support/fakeClock';
 import {
   getRecord,
   launchStores,
-  listNotices,
+  launchWithActiveTake,
+  listNoticeMessages,
   listRecords,
   recordTake,
   relaunchStores,
@@ -13,11 +14,9 @@ import {
   stopTake,
 } from '../support/launchStores';
 import { rejectNextCall, suspendCalls } from '../support/serviceCalls';
-import { listLocalNames, listStoredRecords } from '../support/storedData';
+import { listLocalNames, listStoredRecords, ORIGINAL_VIDEO_NAMES } from '../support/storedData';
 
 // Each block names the GitHub issue in which another camera app or library showed the fault.
-
-const listMessages = (app) => listNotices(app).map(({ message }) => message);
 
 describe('a relaunch with another document directory (expo/expo#4261)', () => {
   it('plays every file from the new directory', async () => {
@@ -32,13 +31,16 @@ describe('a relaunch with another document directory (expo/expo#4261)', () => {
   });
 
   it('finds no absolute path in any record', async () => {
-    const app = await launchStores({ settings: { logEnabled: true, autoConvertRec709: true } });
-    await startTake(app);
+    const app = await launchWithActiveTake({
+      settings: { logEnabled: true, autoConvertRec709: true },
+    });
     await app.recorder.takePhoto();
 
     await stopTake(app);
 
-    expect(JSON.stringify(listStoredRecords(app))).not.toContain('Documents');
+    const json = JSON.stringify(listStoredRecords(app));
+    expect(json).toContain('"localPath":"Takes/');
+    expect(json).not.toContain('Documents');
   });
 });
 
@@ -50,12 +52,12 @@ describe('a library that rejects only the vertical file (react-native-cameraroll
     return app;
   }
 
-  it('leaves that file in the app folder', async () => {
+  it('keeps the local copy of that file', async () => {
     expect(listLocalNames(await launchWithRejectedVertical())).toEqual(['vertical.mov']);
   });
 
   it('is reported in a banner', async () => {
-    expect(listMessages(await launchWithRejectedVertical())).toEqual([
+    expect(listNoticeMessages(await launchWithRejectedVertical())).toEqual([
       'Photos didn’t accept 1 file. Try Save to Photos again.',
     ]);
   });
@@ -74,37 +76,36 @@ describe('a library that rejects only the vertical file (react-native-cameraroll
 });
 
 describe('a truncated file whose thumbnail fails (mirsadm/motioncam#42)', () => {
-  /** The broken take's horizontal file is unplayable, and its vertical file has no thumbnail. */
-  async function launchWithBrokenTake() {
+  /** The damaged take's horizontal file is unplayable, and its vertical file has no thumbnail. */
+  async function launchWithDamagedTake() {
     const app = await launchStores({ settings: { saveTarget: 'app' } });
-    const healthyRecord = await recordTake(app);
+    const intactRecord = await recordTake(app);
     app.services.setFault('one-file-invalid');
     rejectNextCall(app.services.mediaProcessor, 'createThumbnail');
-    const brokenId = (await recordTake(app)).take.id;
-    return { app: await relaunchStores(app, { freeBytes: 0 }), healthyRecord, brokenId };
+    const damagedId = (await recordTake(app)).take.id;
+    return { app: await relaunchStores(app, { freeBytes: 0 }), intactRecord, damagedId };
   }
 
   it('hides neither its own take nor another', async () => {
-    const { app, healthyRecord } = await launchWithBrokenTake();
+    const { app, intactRecord } = await launchWithDamagedTake();
 
-    expect(listRecords(app)).toMatchObject([{ files: [{ thumbnailPath: null }] }, healthyRecord]);
+    expect(listRecords(app)).toMatchObject([{ files: [{ thumbnailPath: null }] }, intactRecord]);
   });
 
   it('is deleted with its take while full storage rejects every write', async () => {
-    const { app, healthyRecord, brokenId } = await launchWithBrokenTake();
+    const { app, intactRecord, damagedId } = await launchWithDamagedTake();
     jest.spyOn(app.services.keyValueStore, 'setItem').mockRejectedValue(new Error('Disk full'));
 
-    await app.mediaActionStore.deleteMedia([{ takeId: brokenId }], 'keep');
+    await app.mediaActionStore.deleteMedia([{ takeId: damagedId }], 'keep');
 
-    expect(listStoredRecords(app)).toEqual([healthyRecord]);
-    expect(listLocalNames(app)).toEqual(['horizontal.mov', 'vertical.mov']);
+    expect(listStoredRecords(app)).toEqual([intactRecord]);
+    expect(listLocalNames(app)).toEqual(ORIGINAL_VIDEO_NAMES);
   });
 });
 
 describe('a file above 4 GiB and one hour (anonfaded/FadCam#262)', () => {
   async function launchWithLongTake() {
-    const app = await launchStores({ settings: { logEnabled: true, saveTarget: 'app' } });
-    await startTake(app);
+    const app = await launchWithActiveTake({ settings: { logEnabled: true, saveTarget: 'app' } });
     const releaseFinalization = suspendCalls(app.services.fileStore, 'getFileInfo');
     await stopTake(app);
     const { storage } = app.services;
@@ -171,7 +172,7 @@ describe('no touches during a long conversion (react-native-vision-camera#1177)'
     ['succeeds', (app) => app.services.mediaProcessor.resumeConversion()],
     ['fails', failConversion],
     ['is cancelled', (app) => app.conversionStore.cancelConversion(getRecord(app).take.id)],
-    ['gives way to a take', startTake],
+    ['is preempted by a take', startTake],
   ])('let the screen sleep once the conversion %s', async (_description, endConversion) => {
     const app = await launchWithRunningConversion();
 

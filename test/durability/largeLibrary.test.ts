@@ -1,10 +1,8 @@
 import { FaultInjector } from './support/FaultInjector';
-import { FakeStorage } from '../../dev/fakes/FakeStorage';
-import { generateTakes } from '../../dev/samples/generateTakes';
-import { flushWork, resetClock } from '../support/fakeClock';
+import { flushWork } from '../support/fakeClock';
 import {
   getRecord,
-  launchStores,
+  launchWithSamples,
   listRecords,
   recordTake,
   startTake,
@@ -12,18 +10,15 @@ import {
 
 // A service call crosses to native code on a phone, so these tests count calls instead of time.
 
-async function launchWithTakes(takeCount) {
-  resetClock();
-  const storage = new FakeStorage(0);
-  await generateTakes(storage, takeCount);
+async function launchWithCallLog(takeCount) {
   const callLog = new FaultInjector();
   callLog.enableFault();
-  const app = await launchStores({ storage, freeBytes: 10e9, wrapServices: callLog.wrapServices });
+  const app = await launchWithSamples(takeCount, { wrapServices: callLog.wrapServices });
   return { app, callNames: callLog.callNames };
 }
 
 async function loadTakes(takeCount) {
-  const launch = await launchWithTakes(takeCount);
+  const launch = await launchWithCallLog(takeCount);
   while (launch.app.libraryStore.getState().loadStatus === 'loading') await flushWork();
   return launch;
 }
@@ -40,7 +35,12 @@ function trackRecordReads(app) {
   const readRecords = new Set();
   for (const record of listRecords(app)) {
     for (const [key, value] of Object.entries(record)) {
-      Object.defineProperty(record, key, { get: () => readRecords.add(record) && value });
+      Object.defineProperty(record, key, {
+        get() {
+          readRecords.add(record);
+          return value;
+        },
+      });
     }
   }
   return readRecords;
@@ -117,7 +117,7 @@ describe('a launch', () => {
   });
 
   it('suspends loading for the duration of a take', async () => {
-    const { app } = await launchWithTakes(1200);
+    const { app } = await launchWithCallLog(1200);
     const loadedCount = listRecords(app).length;
 
     await startTake(app);

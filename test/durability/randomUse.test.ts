@@ -11,7 +11,7 @@ const SEED = 916;
 jest.setTimeout(60_000 + SEQUENCE_COUNT * 1000);
 
 /** Calls `checkSession` after each random sequence of steps, while work may still be in flight. */
-function assertProperty(checkSession, numRuns = SEQUENCE_COUNT) {
+function assertForSessions(checkSession, numRuns = SEQUENCE_COUNT) {
   const property = fc.asyncProperty(
     settingsArbitrary,
     fc.array(stepArbitrary, { maxLength: 30, size: 'max' }),
@@ -34,7 +34,7 @@ async function openEveryTake(app) {
 
 describe('after random use', () => {
   it.each(Object.entries(RECOVERY_INVARIANTS))('recovery %s', (_invariant, listViolations) =>
-    assertProperty(async (session, steps) => {
+    assertForSessions(async (session, steps) => {
       const app = await relaunchStores(session.app, { freeBytes: 10e9, renderer: undefined });
       // A launch does not look for renamed files in the directory of a finished take.
       if (steps.some(isRename)) await openEveryTake(app);
@@ -43,26 +43,26 @@ describe('after random use', () => {
   );
 
   it('the app shows a running take exactly when the engine records', () =>
-    assertProperty(async ({ app, scheduler }) => {
+    assertForSessions(async ({ app, scheduler }) => {
       await scheduler.releaseAllTasks();
       const engineTakeId = app.services.captureEngine.recorder?.request.takeId ?? null;
       expect(app.recordingStore.getState().takeId).toBe(engineTakeId);
     }));
 
   it('no conversion has run during a take', () =>
-    assertProperty(async (session) => {
+    assertForSessions(async (session) => {
       await session.finishWork();
       expect(session.codecConflictCount).toBe(0);
     }));
 
   it('every conversion ends', () =>
-    assertProperty(async (session) => {
+    assertForSessions(async (session) => {
       await session.finishWork();
       expect(session.app.conversionStore.getState().progressByTakeId).toEqual({});
     }));
 
   it('the library holds no file twice, unless a save was cut off before its record', () =>
-    assertProperty(async (session, steps) => {
+    assertForSessions(async (session, steps) => {
       fc.pre(
         !steps.some(
           ({ actionName, argument }) =>
@@ -76,10 +76,10 @@ describe('after random use', () => {
     }));
 
   it('the next take is complete', () =>
-    assertProperty(async (session) => {
+    assertForSessions(async (session) => {
       await session.finishWork();
       const createdAt = new Date().toISOString();
-      await session.recordUnobstructedTake();
+      await session.recordTakeInNominalState();
       expect(getRecord(session.app).take).toMatchObject({ createdAt, status: 'complete' });
     }));
 });
@@ -87,7 +87,7 @@ describe('after random use', () => {
 it('generates sequences that reach every status and every kind of file', async () => {
   const values = new Set();
 
-  await assertProperty(async (session) => {
+  await assertForSessions(async (session) => {
     await session.finishWork();
     for (const { take, files } of listRecords(session.app)) {
       values.add(take.status);

@@ -3,6 +3,8 @@ import { flushWork } from '../support/fakeClock';
 import {
   getRecord,
   launchStores,
+  launchWithActiveTake,
+  listNoticeMessages,
   listNotices,
   listRecords,
   recordTake,
@@ -15,11 +17,8 @@ import { listStoredRecords } from '../support/storedData';
 
 // Each block names the GitHub issue in which another camera app or library showed the fault.
 
-const listMessages = (app) => listNotices(app).map(({ message }) => message);
-
 async function launchWithInterruptedTake(stopReason) {
-  const app = await launchStores();
-  await startTake(app);
+  const app = await launchWithActiveTake();
   await app.services.captureEngine.simulateStop(stopReason);
   await flushWork();
   return app;
@@ -60,7 +59,7 @@ describe('a stop before the first frame (afollestad/material-camera#151)', () =>
   }
 
   it('shows a notice', async () => {
-    expect(listMessages(await launchWithImmediateStop())).toEqual([
+    expect(listNoticeMessages(await launchWithImmediateStop())).toEqual([
       'You stopped before the first frame.',
     ]);
   });
@@ -89,14 +88,13 @@ describe('revoked microphone access (GrapheneOS/Camera#448)', () => {
   });
 
   it('is named when it ends a take', async () => {
-    expect(listMessages(await launchWithInterruptedTake('microphoneLost'))).toEqual([
+    expect(listNoticeMessages(await launchWithInterruptedTake('microphoneLost'))).toEqual([
       'Tallwide lost access to the microphone. Your take is saved.',
     ]);
   });
 
   it('costs no footage when the system kills the app for it', async () => {
-    const firstLaunch = await launchStores();
-    await startTake(firstLaunch);
+    const firstLaunch = await launchWithActiveTake();
 
     const app = await relaunchStores(firstLaunch, { permissions: 'microphone-denied' });
 
@@ -123,7 +121,7 @@ describe('storage that fills during a take (GrapheneOS/Camera#287)', () => {
   it('is explained', async () => {
     const { app } = await launchWithFilledStorage();
 
-    expect(listMessages(app)).toContain('Storage was almost full. Your take is saved.');
+    expect(listNoticeMessages(app)).toContain('Storage was almost full. Your take is saved.');
   });
 
   it('finalizes each file once, also when the user taps Stop', async () => {
@@ -146,7 +144,7 @@ describe('another app that takes the camera (anonfaded/FadCam#121)', () => {
   });
 
   it('is named as the reason', async () => {
-    expect(listMessages(await launchWithInterruptedTake('cameraDisconnected'))).toEqual([
+    expect(listNoticeMessages(await launchWithInterruptedTake('cameraDisconnected'))).toEqual([
       'Another app took the camera. Your take is saved.',
     ]);
   });

@@ -20,6 +20,10 @@ beforeAll(() => {
   libraries = listNativeLibraries('android');
 });
 
+function getLibraryDirectory(libraryName) {
+  return libraries.find(({ name }) => name === libraryName).androidDirectory;
+}
+
 /**
  * Maps each permission's short name to its attributes, with Gradle's priorities: the build type
  * overrides the app, which overrides the libraries. Maven dependencies are not covered.
@@ -94,8 +98,7 @@ it.each(['android.minSdkVersion=29', 'AsyncStorage_db_size_in_MB=512'])(
 );
 
 it('disables platform diagnostics in every ExoPlayer that expo-video builds', () => {
-  const { androidDirectory } = libraries.find(({ name }) => name === 'expo-video');
-  const sourceDirectory = path.join(androidDirectory, 'src/main');
+  const sourceDirectory = path.join(getLibraryDirectory('expo-video'), 'src/main');
 
   const playerBuilders = fs
     .readdirSync(sourceDirectory, { recursive: true })
@@ -110,4 +113,24 @@ it('builds expo-video from its patched source instead of its prebuilt AAR', () =
   expect(runAutolinking('resolve', 'android').configuration.buildFromSource).toContain(
     'expo-video',
   );
+});
+
+it('autolinks the Kotlin module class', () => {
+  expect(JSON.stringify(runAutolinking('resolve', 'android').modules)).toContain(
+    '"app.tallwide.captureengine.CaptureEngineModule"',
+  );
+});
+
+function readMedia3Version(libraryName) {
+  const buildScript = fs.readFileSync(
+    path.join(getLibraryDirectory(libraryName), 'build.gradle'),
+    'utf8',
+  );
+  const version = /androidxMedia3Version = "(.+)"/.exec(buildScript)?.[1];
+  if (!version) throw new Error(`${libraryName} does not declare androidxMedia3Version`);
+  return version;
+}
+
+it('builds the capture engine with the Media3 version of expo-video', () => {
+  expect(readMedia3Version('capture-engine')).toBe(readMedia3Version('expo-video'));
 });

@@ -3,7 +3,7 @@ const path = require('node:path');
 
 const { default: plist } = require('@expo/plist');
 
-const { createTemporaryDirectory, runPrebuild } = require('./support/expoCli');
+const { createTemporaryDirectory, runAutolinking, runPrebuild } = require('./support/expoCli');
 
 const outputDirectory = createTemporaryDirectory();
 const readProjectFile = (relativePath) =>
@@ -73,4 +73,10 @@ it('adopts the scene life cycle, without which a build by Xcode 27 crashes at la
   expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
     { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
   ]);
+});
+
+it('autolinks the Swift module class', () => {
+  expect(JSON.stringify(runAutolinking('resolve', 'apple').modules)).toContain(
+    '"CaptureEngineModule"',
+  );
 });

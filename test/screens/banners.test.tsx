@@ -1,6 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { getButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { rejectNextCall } from '../support/serviceCalls';
 import { setAppState } from '../support/systemEvents';
 
 const INFO_TITLE = 'Settings adjusted';
@@ -14,7 +16,7 @@ async function triggerInfoNotice({ user }) {
 }
 
 async function triggerErrorNotice({ services, user }) {
-  jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('Disk is full'));
+  rejectNextCall(services.keyValueStore, 'setItem');
   await user.press(screen.getByRole('radio', { name: 'MP4' }));
 }
 
@@ -64,14 +66,14 @@ it('shows the next banner on Dismiss', async () => {
   await triggerErrorNotice(app);
   await triggerInfoNotice(app);
 
-  await app.user.press(screen.getByRole('button', { name: 'Dismiss' }));
+  await app.user.press(getButton('Dismiss'));
 
   expect(screen.getByText(INFO_TITLE)).toBeOnTheScreen();
 });
 
 it('keeps a banner that appeared in the background until the user returns', async () => {
   const { services, user } = await renderApp();
-  await user.press(screen.getByRole('button', { name: 'Start recording' }));
+  await user.press(getButton('Start recording'));
   await advanceTime(500);
   await setAppState('background');
   await act(() => services.captureEngine.simulateStop('background'));
@@ -87,9 +89,9 @@ it('opens the system settings from a banner about missing access', async () => {
   jest
     .spyOn(services.captureEngine, 'startRecording')
     .mockRejectedValue({ code: 'ERR_MICROPHONE_PERMISSION' });
-  await user.press(screen.getByRole('button', { name: 'Start recording' }));
+  await user.press(getButton('Start recording'));
 
-  await user.press(screen.getByRole('button', { name: 'Settings' }));
+  await user.press(getButton('Settings'));
 
   expect(services.permissions.openSettingsCount).toBe(1);
 });
@@ -100,7 +102,7 @@ describe('the banner about a take that did not reach Photos', () => {
     app.services.permissions.setStatus('library', state);
     await setAppState('active');
     for (const name of ['Start recording', 'Stop recording']) {
-      await app.user.press(screen.getByRole('button', { name }));
+      await app.user.press(getButton(name));
       await advanceTime(500);
     }
     return app;
@@ -109,7 +111,7 @@ describe('the banner about a take that did not reach Photos', () => {
   it('requests access that was never requested', async () => {
     const { services, user } = await recordWithLibraryState('undetermined');
 
-    await user.press(screen.getByRole('button', { name: 'Allow' }));
+    await user.press(getButton('Allow'));
 
     expect(services.permissions.getStatus('library').state).toBe('granted');
   });
@@ -117,7 +119,7 @@ describe('the banner about a take that did not reach Photos', () => {
   it('opens the system settings after a denial', async () => {
     const { services, user } = await recordWithLibraryState('denied');
 
-    await user.press(screen.getByRole('button', { name: 'Settings' }));
+    await user.press(getButton('Settings'));
 
     expect(services.permissions.openSettingsCount).toBe(1);
   });
@@ -125,7 +127,7 @@ describe('the banner about a take that did not reach Photos', () => {
   it('closes once its action is taken', async () => {
     const { user } = await recordWithLibraryState('undetermined');
 
-    await user.press(screen.getByRole('button', { name: 'Allow' }));
+    await user.press(getButton('Allow'));
 
     expect(screen.queryByText('Photos access is off.')).toBeNull();
   });

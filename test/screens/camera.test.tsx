@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
-import { pressControl } from '../support/cameraActions';
+import { getButton, getHeading, pressControl } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { pressAndroidBack, setAppState } from '../support/systemEvents';
 
@@ -45,13 +45,13 @@ describe('the previews', () => {
     expect(screen.getByLabelText('Vertical preview')).toBeOnTheScreen();
   });
 
-  it('give way to an explanation during an interruption', async () => {
+  it('are replaced by an explanation during an interruption', async () => {
     await renderApp({ fault: 'preview-interrupted' });
 
     await advanceTime(1000);
 
-    expect(screen.getByRole('heading', { name: 'Camera interrupted' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Start recording' })).toBeDisabled();
+    expect(getHeading('Camera interrupted')).toBeOnTheScreen();
+    expect(getButton('Start recording')).toBeDisabled();
   });
 
   it('stay while the camera resumes after the app was in the background', async () => {
@@ -136,16 +136,19 @@ describe('during a take', () => {
     await pressControl(user, 'button', 'Take photo');
     await pressControl(user, 'button', 'Take photo');
 
-    expect(screen.getByRole('button', { name: 'Take photo' })).toHaveTextContent('1');
+    expect(getButton('Take photo')).toHaveTextContent('1');
   });
+});
 
-  it('a tool plays no haptic', async () => {
-    const { services, user } = await renderRecording();
+it.each([
+  ['a haptic between takes', renderApp, true],
+  ['no haptic during a take', renderRecording, false],
+])('a tool plays %s', async (_behavior, renderCamera, expected) => {
+  const { services, user } = await renderCamera();
 
-    await pressControl(user, 'switch', 'Torch');
+  await pressControl(user, 'switch', 'Torch');
 
-    expect(services.haptics.playedKinds).not.toContain('selection');
-  });
+  expect(services.haptics.playedKinds.includes('selection')).toBe(expected);
 });
 
 if (Platform.OS === 'android') {
@@ -165,7 +168,7 @@ if (Platform.OS === 'android') {
 it('disables the shutter between takes', async () => {
   await renderApp();
 
-  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  expect(getButton('Take photo')).toBeDisabled();
 });
 
 it('opens the last take from its thumbnail', async () => {
@@ -181,7 +184,7 @@ it('refuses a take below 500 MB and says why', async () => {
   await renderRecording({ freeBytes: 499_000_000 });
 
   expect(screen.getByText(/Recording needs 500 MB free/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+  expect(getButton('Start recording')).toBeEnabled();
 });
 
 it.each([

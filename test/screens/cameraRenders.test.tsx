@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { metadataOnlyRenderer } from '../../dev/fakes/MediaRenderer';
-import { performGesture, pressControl } from '../support/cameraActions';
+import { getButton, performGesture, pressControl } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 // Jest runs without the React Compiler, so each render of Camera or a preview reaches this view.
@@ -35,10 +35,13 @@ describe('neither Camera nor a preview renders for', () => {
   });
 
   it('the audio meter', async () => {
-    await renderCamera();
+    const { services } = await renderCamera();
+    const onAudioLevel = jest.fn();
+    services.captureEngine.addListener('audioLevelChanged', onAudioLevel);
 
     await advanceTime(1000);
 
+    expect(onAudioLevel).toHaveBeenCalledTimes(10);
     expect(PreviewView).not.toHaveBeenCalled();
   });
 
@@ -48,6 +51,7 @@ describe('neither Camera nor a preview renders for', () => {
     act(() => services.motionSensor.setGravity({ x: -0.2, y: -0.98, z: 0 }));
     await advanceTime(500);
 
+    expect(screen.getAllByTestId('horizon-line', { includeHiddenElements: true })).toHaveLength(2);
     expect(PreviewView).not.toHaveBeenCalled();
   });
 
@@ -66,7 +70,7 @@ describe('neither Camera nor a preview renders for', () => {
 
     await performGesture('vertical-reframe-pan', { translationX: 0 }, { translationX: 40 });
 
-    expect(screen.getByRole('button', { name: 'Reset vertical frame' })).toBeOnTheScreen();
+    expect(getButton('Reset vertical frame')).toBeOnTheScreen();
     expect(PreviewView).not.toHaveBeenCalled();
   });
 

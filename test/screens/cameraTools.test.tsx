@@ -1,13 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { performGesture, pressControl } from '../support/cameraActions';
 import { buildDualCaps, buildSourceFormat } from '../support/captureBuilders';
+import {
+  getButton,
+  performAccessibilityAction,
+  performGesture,
+  pressControl,
+} from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
-
-async function performAccessibilityAction(label, actionName) {
-  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime(0);
-}
 
 describe('a tool that the device lacks', () => {
   it.each([
@@ -33,7 +33,7 @@ describe('a tool that the device lacks', () => {
 
     await pressControl(user, 'radio', 'Dual lens');
 
-    expect(screen.getByRole('button', { name: 'Zoom 4×' })).toBeOnTheScreen();
+    expect(getButton('Zoom 4×')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Zoom 8×' })).toBeNull();
   });
 

@@ -1,13 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { getButton, getHeading } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 /** The warm-up and the clip of one format. */
 const FORMAT_DURATION_MS = 3750;
-
-const getButton = (name) => screen.getByRole('button', { name });
-const getHeading = (name) => screen.getByRole('heading', { name });
 
 async function runTestFor(durationMs, { buttonName = 'Test this format', ...options } = {}) {
   const app = await renderApp({ path: '/device-test', ...options });
@@ -123,13 +120,13 @@ describe('a finished test', () => {
   });
 
   it('leaves dual lens for a suggested single-lens format', async () => {
-    const services = createFakeServices({ permissions: 'granted' });
-    const settings = { lastMode: 'dual', lastFormatIds: { both: 'both-1920x1080' } };
-    services.storage.entries.set('settings', JSON.stringify(settings));
-    jest
-      .spyOn(services.captureEngine, 'startPreview')
-      .mockRejectedValueOnce({ code: 'ERR_UNSUPPORTED_PLAN' });
-    const { user } = await runTestFor(FORMAT_DURATION_MS, { services });
+    const { user } = await runTestFor(FORMAT_DURATION_MS, {
+      settings: { lastMode: 'dual', lastFormatIds: { both: 'both-1920x1080' } },
+      prepareServices: ({ captureEngine }) =>
+        jest
+          .spyOn(captureEngine, 'startPreview')
+          .mockRejectedValueOnce({ code: 'ERR_UNSUPPORTED_PLAN' }),
+    });
 
     await user.press(getButton('Use 4032×3024'));
 

@@ -1,13 +1,10 @@
 import { act, screen, within } from 'expo-router/testing-library';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { pressControl } from '../support/cameraActions';
+import { getButton, pressControl } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function renderFormatPicker(settings = {}, device = 'all-capabilities') {
-  const services = createFakeServices({ permissions: 'granted', device });
-  services.storage.entries.set('settings', JSON.stringify(settings));
-  const app = await renderApp({ services });
+  const app = await renderApp({ device, settings });
   await pressControl(app.user, 'button', 'Choose format');
   return app;
 }
@@ -70,7 +67,7 @@ it('applies the selected format and returns to Camera', async () => {
 
   await user.press(getRow('3264×2448'));
 
-  expect(screen.getByRole('button', { name: 'Choose format' })).toHaveTextContent(/3264×2448/);
+  expect(getButton('Choose format')).toHaveTextContent(/3264×2448/);
 });
 
 it('replaces the LOG badge with a notice when the format has no log', async () => {

@@ -1,7 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { getButton } from '../support/controls';
 import { renderSamples } from '../support/renderSamples';
+import { rejectNextCall } from '../support/serviceCalls';
 import { pressAndroidBack } from '../support/systemEvents';
 
 /** The first four samples last 1:24, 0:38 (log), 12:05 (also in Photos) and 0:16 (partial). */
@@ -41,16 +43,16 @@ describe('the grid', () => {
   });
 
   it('opens the video that a cell shows', async () => {
-    const { chooseOption, pressControl } = await renderGallery(1);
+    const { chooseOption, pressLink } = await renderGallery(1);
     await chooseOption('Horizontal');
-    await pressControl('link', /Horizontal video/);
-    expect(screen.getByRole('button', { name: 'Horizontal video' })).toBeOnTheScreen();
+    await pressLink(/Horizontal video/);
+    expect(getButton('Horizontal video')).toBeOnTheScreen();
   });
 
   it('is where Back leads from a photo that it opened', async () => {
-    const { chooseOption, pressButton, pressControl } = await renderGallery(1);
+    const { chooseOption, pressButton, pressLink } = await renderGallery(1);
     await chooseOption('Photos');
-    await pressControl('link', /Vertical photo 2/);
+    await pressLink(/Vertical photo 2/);
     await pressButton('Back');
     expect(screen).toHavePathname('/gallery');
   });
@@ -63,8 +65,7 @@ describe('the grid', () => {
 
   it('loads on Try again after a failure', async () => {
     const { pressButton } = await renderGallery(1, {
-      prepareServices: ({ keyValueStore }) =>
-        jest.spyOn(keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('Simulated')),
+      prepareServices: ({ keyValueStore }) => rejectNextCall(keyValueStore, 'getAllKeys'),
     });
     await pressButton('Try again');
     expect(listCellNames()).toEqual(['Take, 1:24']);
@@ -95,7 +96,7 @@ describe('multi-select', () => {
   it('disables Delete until something is selected', async () => {
     const { pressButton } = await renderGallery(1);
     await pressButton('Select');
-    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+    expect(getButton('Delete')).toBeDisabled();
   });
 
   it('drops the selection when the filter changes', async () => {
@@ -133,20 +134,24 @@ describe('multi-select', () => {
     expect(listCellNames()).toEqual(['Take, 1:24']);
   });
 
-  it('leaves the vertical file after a deletion under Horizontal', async () => {
+  it.each([
+    ['Horizontal', ['Horizontal video, 1:24']],
+    ['Vertical', ['Vertical video, 1:24', 'Vertical video, 0:38, LOG']],
+  ])('deletes only the selected horizontal file, as %s shows', async (filter, expectedNames) => {
     const { chooseOption, pressButton } = await renderSelection('Horizontal', /LOG/);
+
     await pressButton('Delete');
     await pressButton('Delete horizontal video');
-    expect(listCellNames()).toEqual(['Horizontal video, 1:24']);
-    await chooseOption('Vertical');
-    expect(listCellNames()).toContain('Vertical video, 0:38, LOG');
+    await chooseOption(filter);
+
+    expect(listCellNames()).toEqual(expectedNames);
   });
 
   if (Platform.OS === 'android') {
     it('ends on Back', async () => {
       await renderSelection('All', /LOG/);
       await pressAndroidBack();
-      expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
+      expect(getButton('Select')).toBeOnTheScreen();
     });
   }
 });

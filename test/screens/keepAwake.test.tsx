@@ -1,10 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
+import { getButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function renderUntouchedTake() {
   const { services, user } = await renderApp();
-  await user.press(screen.getByRole('button', { name: 'Start recording' }));
+  await user.press(getButton('Start recording'));
   await advanceTime(3000);
   return services;
 }

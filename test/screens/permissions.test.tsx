@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { getButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { setAppState } from '../support/systemEvents';
 
@@ -11,8 +11,6 @@ import { setAppState } from '../support/systemEvents';
 const GUARDED_PATHS = readdirSync('app', { recursive: true })
   .filter((fileName) => fileName.endsWith('.tsx') && !/^(_layout|permissions)\./.test(fileName))
   .map((fileName) => `/${fileName.replace(/(index)?\.tsx$|[[\]+]/g, '')}`);
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function requestAccess(names, options = {}) {
   const app = await renderApp({ permissions: undefined, ...options });
@@ -141,9 +139,9 @@ describe('a denied permission', () => {
   });
 
   it('can be requested again while the system still prompts', async () => {
-    const services = createFakeServices({ permissions: 'granted' });
-    services.permissions.setStatus('camera', 'denied', true);
-    const { user } = await renderApp({ services });
+    const { user } = await renderApp({
+      prepareServices: ({ permissions }) => permissions.setStatus('camera', 'denied', true),
+    });
 
     await user.press(getButton('Allow Camera'));
 

@@ -2,15 +2,14 @@ import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { AppProvider } from '@/components/AppProvider';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useBackHandler } from '@/hooks/useBackHandler';
-import { createStores } from '@/stores/createStores';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { advanceTime } from '../support/renderApp';
+import { getButton, getHeading } from '../support/controls';
+import { advanceTime, createAppWrapper } from '../support/renderApp';
 import { pressAndroidBack } from '../support/systemEvents';
 
 /** Has its own Back handler, as Gallery does while cells are selected. */
@@ -39,20 +38,14 @@ function SheetSequence() {
 
 function renderScreen(component) {
   const services = createFakeServices();
-  const stores = createStores(services);
-  const wrapper = ({ children }) => (
-    <AppProvider services={services} stores={stores}>
-      {children}
-    </AppProvider>
-  );
-  renderRouter({ index: component }, { wrapper });
+  renderRouter({ index: component }, { wrapper: createAppWrapper(services) });
   return services;
 }
 
 function openSheet() {
   const services = renderScreen(SheetOwner);
-  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
-  return { services, title: screen.getByRole('heading', { name: 'Format' }) };
+  fireEvent.press(getButton('Open'));
+  return { services, title: getHeading('Format') };
 }
 
 it('hides the screen behind it from a screen reader', () => {
@@ -71,8 +64,8 @@ it('moves the screen reader’s focus to its title once it has expanded', () => 
 
 it('stays mounted when an earlier sheet finishes closing', async () => {
   renderScreen(SheetSequence);
-  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
-  const title = screen.getByRole('heading', { name: 'Delete' });
+  fireEvent.press(getButton('Next'));
+  const title = getHeading('Delete');
 
   await advanceTime(1000);
 
@@ -80,7 +73,7 @@ it('stays mounted when an earlier sheet finishes closing', async () => {
 });
 
 const DISMISSALS = [
-  ['a tap outside', () => fireEvent.press(screen.getByRole('button', { name: 'Close' }))],
+  ['a tap outside', () => fireEvent.press(getButton('Close'))],
   Platform.select({
     ios: [
       'the escape gesture',

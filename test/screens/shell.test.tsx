@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { getButton, getHeading } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
@@ -9,10 +9,12 @@ jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: 
 describe('the launch', () => {
   function launchWithPermissionDelay(delayMs) {
     SplashScreen.hide.mockClear();
-    const services = createFakeServices({ permissions: 'granted' });
-    services.permissions.getPermissionStatus = (kind) =>
-      new Promise((resolve) => setTimeout(resolve, delayMs, services.permissions.getStatus(kind)));
-    return renderApp({ services });
+    return renderApp({
+      prepareServices({ permissions }) {
+        permissions.getPermissionStatus = (kind) =>
+          new Promise((resolve) => setTimeout(resolve, delayMs, permissions.getStatus(kind)));
+      },
+    });
   }
 
   it('shows only the splash screen until the permissions are known', async () => {
@@ -28,18 +30,16 @@ describe('the launch', () => {
     await advanceTime(1000);
 
     expect(SplashScreen.hide).toHaveBeenCalled();
-    expect(screen.getByRole('button', { name: 'Start recording' })).toBeOnTheScreen();
+    expect(getButton('Start recording')).toBeOnTheScreen();
   });
 
   it('reaches Camera when the settings cannot be read', async () => {
-    const services = createFakeServices({ permissions: 'granted' });
-    jest
-      .spyOn(services.keyValueStore, 'getItem')
-      .mockRejectedValue(new Error('Database is locked'));
+    await renderApp({
+      prepareServices: ({ keyValueStore }) =>
+        jest.spyOn(keyValueStore, 'getItem').mockRejectedValue(new Error('Database is locked')),
+    });
 
-    await renderApp({ services });
-
-    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+    expect(getButton('Start recording')).toBeEnabled();
   });
 });
 
@@ -49,7 +49,7 @@ describe('a new Android activity', () => {
 
     await remountApp();
 
-    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+    expect(getButton('Start recording')).toBeEnabled();
   });
 
   it('finds the access that was granted since the previous one', async () => {
@@ -58,19 +58,20 @@ describe('a new Android activity', () => {
 
     await remountApp();
 
-    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+    expect(getButton('Start recording')).toBeEnabled();
   });
 });
 
 describe('the error boundary', () => {
   async function launchWithFailingEffect() {
-    const services = createFakeServices({ permissions: 'granted' });
-    jest.spyOn(services.motionSensor, 'addGravityListener').mockImplementationOnce(() => {
-      throw new Error('Simulated failure in an effect');
-    });
     // React logs each error that a boundary catches.
     const logError = jest.spyOn(console, 'error').mockImplementation();
-    const app = await renderApp({ services });
+    const app = await renderApp({
+      prepareServices: ({ motionSensor }) =>
+        jest.spyOn(motionSensor, 'addGravityListener').mockImplementationOnce(() => {
+          throw new Error('Simulated failure in an effect');
+        }),
+    });
     logError.mockRestore();
     return app;
   }
@@ -78,15 +79,15 @@ describe('the error boundary', () => {
   it('replaces a screen that throws', async () => {
     await launchWithFailingEffect();
 
-    expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+    expect(getHeading('Something went wrong')).toBeOnTheScreen();
   });
 
   it('restores Camera on Try again', async () => {
     const { user } = await launchWithFailingEffect();
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await user.press(getButton('Try again'));
 
-    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+    expect(getButton('Start recording')).toBeEnabled();
   });
 });
 
@@ -94,7 +95,7 @@ describe('an unknown route', () => {
   it('leads back to Camera', async () => {
     const { user } = await renderApp({ path: '/unknown' });
 
-    await user.press(screen.getByRole('button', { name: 'Open Camera' }));
+    await user.press(getButton('Open Camera'));
 
     expect(screen).toHavePathname('/');
   });

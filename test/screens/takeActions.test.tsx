@@ -1,17 +1,24 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { isTakeKey } from '@/takes/takeKey';
-
+import { getButton, getHeading } from '../support/controls';
 import { advanceTime } from '../support/renderApp';
 import { renderSamples, renderSampleTake } from '../support/renderSamples';
 import { getSamplePath } from '../support/sampleTakes';
+import { listStoredRecords } from '../support/storedData';
 
 describe('Save to Photos', () => {
   it('copies both videos and all four stills', async () => {
     const { pressButton, services } = await renderSampleTake('withPhotos');
     await pressButton('Save to Photos');
     expect(services.storage.assets.size).toBe(6);
-    expect(screen.getByRole('button', { name: 'Saved to Photos' })).toBeOnTheScreen();
+  });
+
+  it('changes its label once every file is saved', async () => {
+    const { pressButton } = await renderSampleTake('withPhotos');
+
+    await pressButton('Save to Photos');
+
+    expect(getButton('Saved to Photos')).toBeOnTheScreen();
   });
 
   it('shows a banner when access is denied', async () => {
@@ -65,13 +72,8 @@ describe('Convert to Rec.709', () => {
 
   async function startAutomaticConversion() {
     const app = await renderSamples('/', 0, {
-      prepareServices({ mediaProcessor, storage }) {
-        storage.entries.set(
-          'settings',
-          JSON.stringify({ logEnabled: true, autoConvertRec709: true }),
-        );
-        mediaProcessor.suspendConversion();
-      },
+      settings: { logEnabled: true, autoConvertRec709: true },
+      prepareServices: ({ mediaProcessor }) => mediaProcessor.suspendConversion(),
     });
     await app.pressButton('Start recording');
     await advanceTime(2000);
@@ -81,7 +83,7 @@ describe('Convert to Rec.709', () => {
 
   it('shows an automatic conversion on the thumbnail of Camera', async () => {
     await startAutomaticConversion();
-    expect(screen.getByRole('button', { name: 'Open last take' })).toHaveTextContent('25%');
+    expect(getButton('Open last take')).toHaveTextContent('25%');
   });
 
   it('shows an automatic conversion in Gallery', async () => {
@@ -105,13 +107,13 @@ describe('Convert to Rec.709', () => {
   it('is offered again after Cancel', async () => {
     const { pressButton } = await startSuspendedConversion();
     await pressButton('Cancel');
-    expect(screen.getByRole('button', { name: 'Convert to Rec.709' })).toBeEnabled();
+    expect(getButton('Convert to Rec.709')).toBeEnabled();
   });
 
   it('displays the converted video when it ends', async () => {
     const { pressButton } = await renderSampleTake('log');
     await pressButton('Convert to Rec.709');
-    expect(screen.getByRole('button', { name: 'Vertical Rec.709 video' })).toBeOnTheScreen();
+    expect(getButton('Vertical Rec.709 video')).toBeOnTheScreen();
   });
 
   it('shows a banner when it fails', async () => {
@@ -138,7 +140,7 @@ describe('Delete', () => {
     const { pressButton } = await renderSampleTake('withPhotos');
     await pressButton('Delete');
     await pressButton('Delete vertical video only');
-    expect(screen.getByRole('button', { name: 'Horizontal video' })).toBeOnTheScreen();
+    expect(getButton('Horizontal video')).toBeOnTheScreen();
   });
 
   it('displays the previous still after deleting the last', async () => {
@@ -166,10 +168,9 @@ describe('Delete', () => {
     async ({ answer, ...expected }) => {
       const { pressButton, services } = await openLibraryPrompt();
       await pressButton(answer);
-      const { entries, assets } = services.storage;
       expect({
-        takeCount: [...entries.keys()].filter(isTakeKey).length,
-        assetCount: assets.size,
+        takeCount: listStoredRecords({ services }).length,
+        assetCount: services.storage.assets.size,
       }).toEqual(expected);
     },
   );
@@ -177,9 +178,9 @@ describe('Delete', () => {
   it('does not ask about Photos within the interval of a double tap', async () => {
     const { pressButton } = await renderSampleTake('alsoInLibrary');
     await pressButton('Delete');
-    fireEvent.press(screen.getByRole('button', { name: 'Delete whole take' }));
+    fireEvent.press(getButton('Delete whole take'));
     await advanceTime(200);
-    expect(screen.getByRole('button', { name: 'Checking Photos…' })).toBeDisabled();
+    expect(getButton('Checking Photos…')).toBeDisabled();
   });
 
   it('warns that no copy remains when the assets were deleted in Photos', async () => {
@@ -187,7 +188,7 @@ describe('Delete', () => {
     const { storage } = app.services;
     for (const assetId of [...storage.assets.keys()]) storage.deleteAsset(assetId);
     await confirmDeletion(app);
-    expect(screen.getByRole('heading', { name: 'No longer in Photos' })).toBeOnTheScreen();
+    expect(getHeading('No longer in Photos')).toBeOnTheScreen();
   });
 
   it('keeps the take when the system prompt is declined', async () => {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { getButton, performAccessibilityAction } from '../support/controls';
 import { MockVideoPlayer } from '../support/MockVideoPlayer';
 import { advanceTime } from '../support/renderApp';
 import { renderSamples, renderSampleTake } from '../support/renderSamples';
@@ -32,9 +33,7 @@ describe('playback', () => {
 
   it('seeks by a twentieth for a screen reader', async () => {
     await renderSampleTake('withPhotos');
-    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
+    await performAccessibilityAction('Playback position', 'increment');
     expect(listPlayers()).toMatchObject([{ currentTime: 4.2 }]);
   });
 
@@ -101,7 +100,7 @@ describe('the load timeout', () => {
     expect(screen.queryByText('Can’t open this file')).toBeNull();
   });
 
-  it('withdraws its message when the video loads late', async () => {
+  it('removes its message when the video loads late', async () => {
     await renderUntilTimeout('loading');
     act(() => listPlayers()[0].emit('statusChange', { status: 'readyToPlay' }));
     expect(screen.queryByText('Can’t open this file')).toBeNull();
@@ -141,7 +140,7 @@ if (Platform.OS === 'android') {
       const { pressButton } = await renderSampleTake('withPhotos');
       await pressButton(name);
       await pressAndroidBack();
-      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+      expect(getButton(name)).toBeOnTheScreen();
     },
   );
 }

@@ -81,7 +81,7 @@ export function buildPlan(caps, deviceOrientation, savedSettings = {}) {
 
 export const sensorLengthArbitrary = fc.integer({ min: 144, max: 9000 });
 
-/** One output of a plan for any sensor size, mounting, camera and way of holding the phone. */
+/** One output of a plan for any sensor size, lens, sensor orientation and device orientation. */
 export const outputPlanArbitrary = fc
   .record({
     width: sensorLengthArbitrary,
@@ -97,7 +97,3 @@ export const outputPlanArbitrary = fc
     });
     return buildPlan(caps, deviceOrientation)[outputKind];
   });
-
-export function assertProperty(...arbitrariesAndPredicate) {
-  fc.assert(fc.property(...arbitrariesAndPredicate), { seed: 916, numRuns: 400 });
-}

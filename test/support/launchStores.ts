@@ -5,11 +5,14 @@ import type { TakeRecord } from '@/takes/schema';
 import type { Notice } from '@/text/notices/Notice';
 
 import { advanceTime, flushWork, resetClock } from './fakeClock';
+import { storeSettings } from './storedData';
 import {
   createFakeServices,
   type FakeOptions,
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
+import { FakeStorage } from '../../dev/fakes/FakeStorage';
+import { generateTakes } from '../../dev/samples/generateTakes';
 
 export interface LaunchOptions extends FakeOptions {
   /** Stored before the launch. */
@@ -29,7 +32,7 @@ async function startStores(
   services: FakeServices,
   { settings, wrapServices, opensPreview = true }: LaunchOptions,
 ): Promise<TestApp> {
-  if (settings) services.storage.entries.set('settings', JSON.stringify(settings));
+  if (settings) storeSettings(services, settings);
   const stores = createStores(wrapServices?.(services) ?? services);
   void stores.initializeStores().then(() => opensPreview && stores.previewStore.openPreview());
   await flushWork();
@@ -40,6 +43,17 @@ async function startStores(
 export function launchStores(options: LaunchOptions = {}): Promise<TestApp> {
   resetClock();
   return startStores(createFakeServices({ permissions: 'granted', ...options }), options);
+}
+
+/** Launches on the first `takeCount` sample takes, with 10 GB free. */
+export async function launchWithSamples(
+  takeCount: number,
+  options?: LaunchOptions,
+): Promise<TestApp> {
+  resetClock();
+  const storage = new FakeStorage(0);
+  await generateTakes(storage, takeCount);
+  return launchStores({ storage, freeBytes: 10e9, ...options });
 }
 
 /** Kills `app` without letting it finish anything, and launches again on the same storage. */
@@ -89,4 +103,16 @@ export function getRecord(app: TestApp, takeId?: string): TakeRecord {
 
 export function listNotices(app: TestApp): Notice[] {
   return app.noticeStore.getState().queue;
+}
+
+export function listNoticeMessages(app: TestApp): string[] {
+  return listNotices(app).map(({ message }) => message);
+}
+
+export function dismissNotices(app: TestApp): void {
+  listNotices(app).forEach(app.noticeStore.dismissNotice);
+}
+
+export function getPhase(app: TestApp) {
+  return app.recordingStore.getState().phase;
 }

@@ -1,18 +1,24 @@
 import { act, renderRouter, screen, userEvent } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
+import type { Settings } from '@/capture/settings';
 import { AppProvider } from '@/components/AppProvider';
 import { createStores } from '@/stores/createStores';
 
+import { storeSettings } from './storedData';
 import {
   createFakeServices,
   type FakeOptions,
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
 
-interface RenderOptions extends FakeOptions {
+export interface RenderOptions extends FakeOptions {
   path?: string;
-  /** Fakes that the test has prepared. They replace the other fake options. */
+  /** Stored before the launch. */
+  settings?: Partial<Settings>;
+  /** Runs directly before the launch. */
+  prepareServices?: (services: FakeServices) => unknown;
+  /** Existing fakes, such as those of a relaunch. They replace the `FakeOptions`. */
   services?: FakeServices;
 }
 
@@ -21,19 +27,30 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Creates the stores, and returns a component that provides them with `services`. */
+export function createAppWrapper(services: FakeServices) {
+  const stores = createStores(services);
+  return function AppWrapper({ children }: PropsWithChildren) {
+    return (
+      <AppProvider services={services} stores={stores}>
+        {children}
+      </AppProvider>
+    );
+  };
+}
+
 /** Launches the real routes on the fakes, with fake timers and by default every permission. */
 export async function renderApp({
   path = '/',
-  services: prepared,
+  settings,
+  prepareServices,
   ...options
 }: RenderOptions = {}) {
-  const services = prepared ?? createFakeServices({ permissions: 'granted', ...options });
-  const stores = createStores(services);
-  const wrapper = ({ children }: PropsWithChildren) => (
-    <AppProvider services={services} stores={stores}>
-      {children}
-    </AppProvider>
-  );
+  const services = options.services ?? createFakeServices({ permissions: 'granted', ...options });
+  if (settings) storeSettings(services, settings);
+  prepareServices?.(services);
+  const wrapper = createAppWrapper(services);
+
   renderRouter('./app', { initialUrl: path, wrapper });
   await advanceTime(0);
 

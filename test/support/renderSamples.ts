@@ -1,36 +1,21 @@
-import { screen } from 'expo-router/testing-library';
-
-import { advanceTime, renderApp } from './renderApp';
+import { pressControl } from './controls';
+import { advanceTime, renderApp, type RenderOptions } from './renderApp';
 import { getSamplePath, SAMPLE_INDICES, type SampleName } from './sampleTakes';
-import {
-  createFakeServices,
-  type FakeOptions,
-  type FakeServices,
-} from '../../dev/fakes/createFakeServices';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { generateTakes } from '../../dev/samples/generateTakes';
-
-interface SampleOptions extends FakeOptions {
-  /** Runs after the takes are stored and before the launch. */
-  prepareServices?: (services: FakeServices) => unknown;
-}
 
 /** Covers the loading of takes and the closing of a sheet, and is shorter than a banner. */
 const SETTLE_TIME_MS = 300;
 
 /** Launches at `path` on the first `takeCount` sample takes. */
-export async function renderSamples(
-  path: string,
-  takeCount: number,
-  { prepareServices, ...options }: SampleOptions = {},
-) {
+export async function renderSamples(path: string, takeCount: number, options: RenderOptions = {}) {
   const services = createFakeServices({ permissions: 'granted', ...options });
   await generateTakes(services.storage, takeCount);
-  prepareServices?.(services);
-  const { user, remountApp } = await renderApp({ path, services });
+  const { user, remountApp } = await renderApp({ ...options, path, services });
   await advanceTime(SETTLE_TIME_MS);
 
-  async function pressControl(role: string, name: string | RegExp) {
-    await user.press(screen.getByRole(role, { name }));
+  async function pressAndSettle(role: string, name: string | RegExp) {
+    await pressControl(user, role, name);
     await advanceTime(SETTLE_TIME_MS);
   }
 
@@ -38,12 +23,12 @@ export async function renderSamples(
     services,
     user,
     remountApp,
-    pressControl,
-    pressButton: (name: string) => pressControl('button', name),
-    chooseOption: (name: string) => pressControl('radio', name),
+    pressLink: (name: RegExp) => pressAndSettle('link', name),
+    pressButton: (name: string) => pressAndSettle('button', name),
+    chooseOption: (name: string) => pressAndSettle('radio', name),
   };
 }
 
-export function renderSampleTake(name: SampleName, options?: SampleOptions) {
+export function renderSampleTake(name: SampleName, options?: RenderOptions) {
   return renderSamples(getSamplePath(name), SAMPLE_INDICES[name] + 1, options);
 }

@@ -96,7 +96,7 @@ describe('stop reasons', () => {
 });
 
 describe('events', () => {
-  it('reports a hot phone when the preview starts', async () => {
+  it('reports the thermal state under hot-phone when the preview starts', async () => {
     const { engine, plan, collectEvents } = createHarness({ fault: 'hot-phone' });
     const events = collectEvents('thermalStateChanged');
     await engine.startPreview(plan);

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { computeGridLayout, getColumnSpan } from './gridLayout';
+import { assertProperty } from '../../../test/support/assertProperty';
 import { buildRecord, buildStill, buildVideo } from '../../../test/support/recordBuilders';
 
 describe('computeGridLayout', () => {
@@ -19,10 +20,9 @@ describe('computeGridLayout', () => {
   );
 
   it('fits a whole number of still pairs into a row at any width', () => {
-    const property = fc.property(fc.integer({ min: 280, max: 2000 }), (width) => {
+    assertProperty(fc.integer({ min: 280, max: 2000 }), (width) => {
       expect(computeGridLayout('photos', width).columnCount % 4).toBe(0);
     });
-    fc.assert(property, { seed: 1 });
   });
 });
 

@@ -36,6 +36,7 @@ it('reads the camera status from the engine', async () => {
 
   const status = await createPermissions().getPermissionStatus('camera');
 
+  expect(nativeCaptureEngine.getPermissionStatus).toHaveBeenCalledWith('camera');
   expect(status).toEqual({ state: 'denied', canAskAgain: true });
 });
 
@@ -44,6 +45,7 @@ it('requests the microphone through the engine', async () => {
 
   const status = await createPermissions().requestPermission('microphone');
 
+  expect(nativeCaptureEngine.requestPermission).toHaveBeenCalledWith('microphone');
   expect(status).toEqual({ state: 'granted', canAskAgain: true });
 });
 

@@ -65,8 +65,8 @@ export class RandomSession {
     await this.scheduler.releaseAllTasks();
   }
 
-  /** Removes every outside obstacle to recording, then records for one second. */
-  async recordUnobstructedTake(): Promise<void> {
+  /** Restores permissions, free space and thermal state, then records for one second. */
+  async recordTakeInNominalState(): Promise<void> {
     const { captureEngine, permissions, storage } = this.app.services;
     permissions.applyScenario('granted');
     storage.setFreeBytes(10e9);

@@ -6,7 +6,7 @@ import { createPendingPromise, interceptServices } from './interceptServices';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { flushPromises, flushWork } from '../../support/fakeClock';
 
-/** A phone runs these calls in the order in which they were made. Only their responses can overtake. */
+/** Native code runs these calls in call order. Only their responses can be reordered. */
 const ORDERED_CALL_PATTERN =
   /^(captureEngine|display|keyValueStore)\.|\.(convertToRec709|cancelConversion)$/;
 

@@ -10,6 +10,7 @@ import { TrackingStorage } from './TrackingStorage';
 import { flushWork } from '../../support/fakeClock';
 import {
   launchStores,
+  launchWithActiveTake,
   recordTake,
   relaunchStores,
   startTake,
@@ -59,8 +60,7 @@ describe('the invariant checks', () => {
   });
 
   it('detect a launch that still has work to do', async () => {
-    const app = await launchStores();
-    await startTake(app);
+    const app = await launchWithActiveTake();
     expect(await listRelaunchChanges(app)).toContainEqual(expect.stringContaining('recovered'));
   });
 });

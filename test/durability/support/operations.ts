@@ -2,12 +2,12 @@ import { requestFileDeletion, requestTakeDeletion } from './requestDeletion';
 import { advanceTime } from '../../support/fakeClock';
 import {
   getRecord,
+  type LaunchOptions,
   launchStores,
+  launchWithActiveTake,
   listRecords,
   recordTake,
   relaunchStores,
-  startTake,
-  type LaunchOptions,
   type TestApp,
 } from '../../support/launchStores';
 
@@ -22,8 +22,7 @@ interface Operation {
 }
 
 async function prepareActiveTake(options: LaunchOptions): Promise<TestApp> {
-  const app = await launchStores(options);
-  await startTake(app);
+  const app = await launchWithActiveTake(options);
   await app.recorder.takePhoto();
   await advanceTime(1000);
   return app;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { computeCameraLayout } from './cameraLayout';
-import { assertProperty } from '../../../../test/support/captureBuilders';
+import { assertProperty } from '../../../../test/support/assertProperty';
 
 // Each window without its safe-area insets and margins.
 const AREAS = {
@@ -61,7 +61,7 @@ it.each([
   ['393×852', 'stacked'],
   ['360×640', 'sideBySide'],
   ['852×393', 'landscape'],
-])('answers a preference for stacked previews at %s with %s', (windowSize, expectedKind) => {
+])('resolves the stacked preference at %s to %s', (windowSize, expectedKind) => {
   expect(computeLayout(windowSize, { preferredLayout: 'stacked' }).kind).toBe(expectedKind);
 });
 
@@ -110,7 +110,7 @@ it('abbreviates the format before the dual-lens note', () => {
   });
 });
 
-it('abbreviates the dual-lens note on a narrow upright screen with large text', () => {
+it('abbreviates the dual-lens note on a narrow portrait screen with large text', () => {
   const layout = computeLayout('360×640', { hasModeNote: true, fontScale: 1.3 });
 
   expect(layout.isModeNoteAbbreviated).toBe(true);

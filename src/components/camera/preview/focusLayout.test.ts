@@ -3,7 +3,8 @@ import * as fc from 'fast-check';
 import { mapPreviewPointToSensor } from '@/capture/coordinates';
 
 import { computeFocusLayout } from './focusLayout';
-import { assertProperty, outputPlanArbitrary } from '../../../../test/support/captureBuilders';
+import { assertProperty } from '../../../../test/support/assertProperty';
+import { outputPlanArbitrary } from '../../../../test/support/captureBuilders';
 
 const fractionArbitrary = fc.integer({ min: 0, max: 100 }).map((percent) => percent / 100);
 const pointArbitrary = fc.record({ x: fractionArbitrary, y: fractionArbitrary });

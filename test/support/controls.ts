@@ -1,7 +1,15 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from './renderApp';
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+export function getHeading(name: string) {
+  return screen.getByRole('heading', { name });
+}
 
 /** Presses a control, and waits for the engine calls that follow. */
 export async function pressControl(user, role: string, name: string | RegExp) {
@@ -18,5 +26,10 @@ export async function performGesture(
   await act(async () =>
     fireGestureHandler(getByGestureTestId(testId), [startEvent, ...updateEvents]),
   );
+  await advanceTime(0);
+}
+
+export async function performAccessibilityAction(label: string, actionName: string) {
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime(0);
 }
