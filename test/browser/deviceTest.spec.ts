@@ -1,11 +1,11 @@
 import { expect, openApp, pressButton, test } from './support';
+import { openDeviceTest } from './support/settings';
 
 test('Test this phone reports the measured size of both videos', async ({ page }) => {
   await openApp(page);
+  await openDeviceTest(page);
 
-  for (const name of ['Open settings', 'Test this phone', 'Test this format']) {
-    await pressButton(page, name);
-  }
+  await pressButton(page, 'Test this format');
 
   await expect(page.getByRole('heading', { name: 'This phone keeps up' })).toBeVisible();
   await expect(page.getByText('as listed')).toHaveText([

@@ -9,6 +9,7 @@ import {
   toggleSwitch,
   waitForMediaTime,
 } from '../browser/support';
+import { openDeviceTest } from '../browser/support/settings';
 
 async function startTest(page: Page, scenario: Scenario, buttonName = 'Test this format') {
   await openApp(page, scenario, '/device-test');
@@ -48,7 +49,6 @@ captureState('device-test-converting', async (page) => {
   await toggleSwitch(page, 'Convert log');
   await pressButton(page, 'Back');
   await recordTake(page);
-  await pressButton(page, 'Open settings');
-  await pressButton(page, 'Test this phone');
+  await openDeviceTest(page);
   await page.getByText('A take is converting').waitFor();
 });

@@ -19,3 +19,9 @@ export async function openSettingsWithBanner(page: Page, scenario: Scenario = {}
   await toggleSwitch(page, 'Record in log');
   await page.getByRole('alert').waitFor();
 }
+
+/** Starts on Camera. */
+export async function openDeviceTest(page: Page) {
+  await pressButton(page, 'Open settings');
+  await page.getByRole('button', { name: /^Test this phone/ }).click();
+}
