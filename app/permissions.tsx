@@ -6,12 +6,11 @@ import { PermissionRow } from '@/components/permissions/PermissionRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { useStores } from '@/hooks/useStores';
-import type { PermissionKind } from '@/services/Permissions';
+import { PERMISSION_KINDS, type PermissionKind } from '@/services/Permissions';
 import { selectHasCaptureAccess } from '@/stores/permissionStore';
 import { getGateText } from '@/text/permissionGate';
 
 const REQUIRED_KINDS: PermissionKind[] = ['camera', 'microphone'];
-const ALL_KINDS: PermissionKind[] = [...REQUIRED_KINDS, 'library'];
 
 export default function PermissionsScreen() {
   const { permissionStore } = useStores();
@@ -27,7 +26,7 @@ export default function PermissionsScreen() {
       isDenied={isDenied}
       permissionList={
         <RowGroup>
-          {(isDenied ? REQUIRED_KINDS : ALL_KINDS).map((kind) => (
+          {(isDenied ? REQUIRED_KINDS : PERMISSION_KINDS).map((kind) => (
             <PermissionRow
               key={kind}
               kind={kind}

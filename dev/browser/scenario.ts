@@ -1,7 +1,9 @@
 import * as z from 'zod';
 
+import { PERMISSION_KINDS } from '@/services/Permissions';
+
 import { DEVICE_PROFILES, type DeviceName } from '../devices';
-import { PERMISSION_KINDS, PERMISSION_SCENARIOS } from '../fakes/FakePermissions';
+import { PERMISSION_SCENARIOS } from '../fakes/FakePermissions';
 import { FAULTS } from '../fakes/FakePhone';
 
 const scenarioSchema = z

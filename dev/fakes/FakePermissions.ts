@@ -1,6 +1,9 @@
-import type { PermissionKind, Permissions, PermissionStatus } from '@/services/Permissions';
-
-export const PERMISSION_KINDS = ['camera', 'microphone', 'library'] as const;
+import {
+  PERMISSION_KINDS,
+  type PermissionKind,
+  type Permissions,
+  type PermissionStatus,
+} from '@/services/Permissions';
 
 export const PERMISSION_SCENARIOS = [
   'granted',

@@ -67,14 +67,27 @@ function computeSourceOutputSizes(
   });
 }
 
+export function getCropPct(format: CaptureFormat, stabilization: StabilizationMode): number {
+  return format.stabilizationModes.find(({ mode }) => mode === stabilization)?.cropPct ?? 0;
+}
+
+export function supportsLog({ logProfile }: CaptureFormat): boolean {
+  return logProfile !== null;
+}
+
+export function supportsStabilization({
+  stabilizationModes,
+}: Pick<CaptureFormat, 'stabilizationModes'>): boolean {
+  return stabilizationModes.some(({ mode }) => mode !== 'off');
+}
+
 /** Returns the final size of both files: what the labels show and what the engine records. */
 export function getFileSizes(
   format: CaptureFormat,
   orientation: Orientation,
   stabilization: StabilizationMode,
 ): OutputPair<PixelSize> {
-  const cropPct =
-    format.stabilizationModes.find(({ mode }) => mode === stabilization)?.cropPct ?? 0;
+  const cropPct = getCropPct(format, stabilization);
   return applyEncoderFit(
     computeSourceOutputSizes(format.sources, orientation, cropPct),
     format.encoderFit,
@@ -84,11 +97,11 @@ export function getFileSizes(
 function intersectStabilizationModes({ vertical, horizontal }: OutputPair<OutputSource>) {
   return STABILIZATION_MODES.flatMap((mode): StabilizationCaps[] => {
     if (mode === 'off') return [{ mode, cropPct: 0, maxFps: Infinity }];
-    const first = vertical.format.stabilizationModes.find((caps) => caps.mode === mode);
-    const second = horizontal.format.stabilizationModes.find((caps) => caps.mode === mode);
-    if (!first || !second) return [];
-    const cropPct = Math.max(first.cropPct, second.cropPct);
-    return [{ mode, cropPct, maxFps: Math.min(first.maxFps, second.maxFps) }];
+    const verticalCaps = vertical.format.stabilizationModes.find((caps) => caps.mode === mode);
+    const horizontalCaps = horizontal.format.stabilizationModes.find((caps) => caps.mode === mode);
+    if (!verticalCaps || !horizontalCaps) return [];
+    const cropPct = Math.max(verticalCaps.cropPct, horizontalCaps.cropPct);
+    return [{ mode, cropPct, maxFps: Math.min(verticalCaps.maxFps, horizontalCaps.maxFps) }];
   });
 }
 

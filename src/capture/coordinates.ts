@@ -32,6 +32,18 @@ export function mapPreviewPointToSensor(
   };
 }
 
+export function mapSensorPointToPreview(
+  sensorPoint: NormalizedPoint,
+  output: OutputPlan,
+): NormalizedPoint {
+  const { cropRect, sourceSize, previewRotationDeg } = output;
+  const cropPoint = {
+    x: (sensorPoint.x * sourceSize.width - cropRect.x) / cropRect.width,
+    y: (sensorPoint.y * sourceSize.height - cropRect.y) / cropRect.height,
+  };
+  return applyMirroring(rotatePoint(cropPoint, previewRotationDeg), output);
+}
+
 /** Returns the crop within the source image, both rotated and mirrored as the preview is. */
 export function mapCropRectToPreview(output: OutputPlan): PixelRect {
   const { cropRect, sourceSize, previewRotationDeg } = output;

@@ -2,6 +2,9 @@ import type { DeviceCaps, EncoderLimits, Lens, PixelSize } from '@modules/captur
 
 import {
   buildCaptureFormat,
+  FORMAT_LENSES,
+  supportsLog,
+  supportsStabilization,
   type CaptureFormat,
   type FormatCandidate,
   type FormatLens,
@@ -50,6 +53,10 @@ function listDualLensCandidates(caps: DeviceCaps): FormatCandidate[] {
   }));
 }
 
+function getMaxSourceFps({ sources }: CaptureFormat): number {
+  return Math.max(...sources.vertical.format.fpsRanges.map((range) => range.maxFps));
+}
+
 /** Sorts by size, and within one size from the most capable format to the least. */
 function compareFormats(left: CaptureFormat, right: CaptureFormat): number {
   const compareBy = (getScore: (format: CaptureFormat) => number | boolean) =>
@@ -57,16 +64,13 @@ function compareFormats(left: CaptureFormat, right: CaptureFormat): number {
   return (
     compareBy((format) => getPixelCount(format.sensorSize)) ||
     compareBy((format) => getPixelCount(format.sources.horizontal.format)) ||
-    compareBy((format) => format.logProfile !== null) ||
-    compareBy((format) => format.stabilizationModes.length > 1) ||
+    compareBy(supportsLog) ||
+    compareBy(supportsStabilization) ||
     compareBy((format) => format.fovDeg) ||
     compareBy((format) => format.maxFps) ||
     compareBy((format) => format.stabilizationModes.length) ||
     // High-speed streams bin or skip sensor rows, so the slowest sufficient stream is the sharpest.
-    compareBy(
-      (format) =>
-        -Math.max(...format.sources.vertical.format.fpsRanges.map((range) => range.maxFps)),
-    )
+    compareBy((format) => -getMaxSourceFps(format))
   );
 }
 
@@ -108,4 +112,8 @@ export function buildFormatCatalog(caps: DeviceCaps): FormatCatalog {
     front: buildFormatList(listSingleLensCandidates(caps, 'front'), caps.encoders),
     both: buildFormatList(listDualLensCandidates(caps), caps.encoders),
   };
+}
+
+export function listAllFormats(catalog: FormatCatalog): CaptureFormat[] {
+  return FORMAT_LENSES.flatMap((lens) => catalog[lens]);
 }

@@ -5,7 +5,7 @@ import { mapPreviewPointToSensor } from './coordinates';
 import { centerRect, roundToEven } from './geometry';
 
 /** A crop within this fraction of the source from the center snaps to it. */
-const SNAP_FRACTION = 0.015;
+export const SNAP_FRACTION = 0.015;
 
 /**
  * Returns the crop after a drag that began at `output.cropRect`. `translation` is in fractions of

@@ -2,9 +2,10 @@ import type { OutputPlan } from '@modules/capture-engine/contract';
 
 import { mapCropRectToPreview } from './coordinates';
 import { rotateSize } from './geometry';
+import { SNAP_FRACTION } from './reframe';
 
-/** A crop with less room than this fraction of the source never leaves the snap to center. */
-const MIN_SLACK_FRACTION = 0.03;
+/** A range shorter than this fraction of the source lies entirely within the snap distance. */
+const MIN_RANGE_FRACTION = 2 * SNAP_FRACTION;
 
 export interface ReframeRange {
   /** The axis of the preview along which the crop can move. */
@@ -21,7 +22,7 @@ export function getReframeRange(output: OutputPlan): ReframeRange | null {
   const crop = mapCropRectToPreview(output);
   const axis = image.width - crop.width > image.height - crop.height ? 'x' : 'y';
   const dimension = axis === 'x' ? 'width' : 'height';
-  const slackPx = image[dimension] - crop[dimension];
-  if (slackPx <= image[dimension] * MIN_SLACK_FRACTION) return null;
-  return { axis, fraction: Math.round(crop[axis]) / slackPx, length: slackPx / crop[dimension] };
+  const rangePx = image[dimension] - crop[dimension];
+  if (rangePx <= image[dimension] * MIN_RANGE_FRACTION) return null;
+  return { axis, fraction: Math.round(crop[axis]) / rangePx, length: rangePx / crop[dimension] };
 }

@@ -12,6 +12,10 @@ export function estimateSecondsLeft(freeBytes: number, bitrates: Bitrates): numb
   return Math.max(0, freeBytes - STOP_THRESHOLD_BYTES) / bytesPerSecond;
 }
 
+export function hasSpaceForRecording(freeBytes: number): boolean {
+  return freeBytes >= START_THRESHOLD_BYTES;
+}
+
 /** A copy or conversion must leave the stop threshold free, so that records can still be written. */
 export function hasSpaceForFile(freeBytes: number, sizeBytes: number): boolean {
   return freeBytes - sizeBytes >= STOP_THRESHOLD_BYTES;

@@ -40,7 +40,10 @@ async function runRecording(
 
     await waitForStep(monitor.waitUntilDuration(CLIP_DURATION_MS / 2), signal);
     // A rejected still leaves no file, which the probe reports.
-    await waitForStep(Promise.allSettled([captureEngine.captureStill(stillRequest, lut)]), signal);
+    await waitForStep(
+      captureEngine.captureStill(stillRequest, lut).catch(() => undefined),
+      signal,
+    );
     await waitForStep(monitor.waitUntilDuration(CLIP_DURATION_MS), signal);
 
     const stopTimeMs = performance.now();

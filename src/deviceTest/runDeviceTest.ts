@@ -1,9 +1,9 @@
-import { type CaptureFormat, FORMAT_LENSES } from '@/capture/captureFormat';
+import { type CaptureFormat } from '@/capture/captureFormat';
 import { buildCapturePlan } from '@/capture/capturePlan';
-import type { FormatCatalog } from '@/capture/formatCatalog';
+import { listAllFormats, type FormatCatalog } from '@/capture/formatCatalog';
 import type { DeviceOrientation } from '@/capture/orientation';
 import { type CaptureSetup, resolveSettings } from '@/capture/resolveSettings';
-import { START_THRESHOLD_BYTES } from '@/capture/storage';
+import { hasSpaceForRecording, START_THRESHOLD_BYTES } from '@/capture/storage';
 import type { Services } from '@/services/Services';
 import { TakeError } from '@/takes/TakeError';
 import {
@@ -73,10 +73,6 @@ export function hasPassed({ failedChecks }: FormatResult): boolean {
   return failedChecks.length === 0;
 }
 
-export function listAllFormats(catalog: FormatCatalog): CaptureFormat[] {
-  return FORMAT_LENSES.flatMap((lens) => catalog[lens]);
-}
-
 /** Lists the smaller formats of the same camera; dual lens then falls back to single lens. */
 function listFallbackFormats({ id, lens }: CaptureFormat, catalog: FormatCatalog): CaptureFormat[] {
   const formats = catalog[lens];
@@ -92,8 +88,11 @@ async function testFormat(
 ): Promise<FormatResult> {
   const { signal } = options;
   const freeBytes = await waitForStep(services.captureEngine.getFreeBytes(), signal);
-  if (freeBytes < START_THRESHOLD_BYTES) {
-    throw new TakeError('storageTooLowToRecord', `freeBytes ${freeBytes} is too low for a clip`);
+  if (!hasSpaceForRecording(freeBytes)) {
+    throw new TakeError(
+      'storageTooLowToRecord',
+      `freeBytes ${freeBytes} is below ${START_THRESHOLD_BYTES}`,
+    );
   }
 
   const setup = resolveSettings(options.setup.settings, format, options.caps);

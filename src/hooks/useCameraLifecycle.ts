@@ -1,27 +1,25 @@
 import { type NativeStackNavigationProp, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getRec709Lut } from '@/capture/color/lut';
 import { getInterfaceOrientation } from '@/capture/orientation';
 import type { InterfaceOrientation } from '@/services/Display';
 
+import { addForegroundListener } from './addForegroundListener';
 import { useBackHandler } from './useBackHandler';
 import { useIsPreviewRunning, useIsTakeActive } from './useCameraState';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
 
-/** The system may refuse a display request, as in a split screen. Recording does not depend on it. */
-function ignoreRejection(): void {}
+// The system may refuse a display request, as in a split screen. Recording does not depend on it.
 
 function usePreviewWhileFocused(): void {
   const { conditionStore, previewStore } = useStores();
   useFocusEffect(
     useCallback(() => {
       void previewStore.openPreview();
-      const subscription = AppState.addEventListener('change', (appState) => {
-        if (appState !== 'active') return;
+      const subscription = addForegroundListener(() => {
         // The user may have left to free storage, or to close the app that held the camera.
         void conditionStore.refreshFreeBytes();
         void previewStore.openPreview();
@@ -47,7 +45,7 @@ function useOrientationLockWhileFocused(): void {
         const orientation = getInterfaceOrientation(setupStore.getState().deviceOrientation);
         if (orientation === lockedOrientation) return;
         lockedOrientation = orientation;
-        display.lockOrientation(orientation).catch(ignoreRejection);
+        display.lockOrientation(orientation).catch(() => undefined);
       });
       // iOS may not rotate for a lock during a screen transition, so the next sample repeats it.
       const removeTransitionListener = navigation.addListener('transitionEnd', () => {
@@ -56,7 +54,7 @@ function useOrientationLockWhileFocused(): void {
       return () => {
         subscription.remove();
         removeTransitionListener();
-        display.unlockOrientation().catch(ignoreRejection);
+        display.unlockOrientation().catch(() => undefined);
       };
     }, [display, motionSensor, navigation, setupStore]),
   );
@@ -66,8 +64,8 @@ function useKeepAwakeWhileFocused(): void {
   const { display } = useServices();
   useFocusEffect(
     useCallback(() => {
-      display.activateKeepAwake('camera').catch(ignoreRejection);
-      return () => void display.deactivateKeepAwake('camera').catch(ignoreRejection);
+      display.activateKeepAwake('camera').catch(() => undefined);
+      return () => void display.deactivateKeepAwake('camera').catch(() => undefined);
     }, [display]),
   );
 }

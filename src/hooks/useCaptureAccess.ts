@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { selectHasCaptureAccess } from '@/stores/permissionStore';
 
+import { addForegroundListener } from './addForegroundListener';
 import { useStores } from './useStores';
 
 /** Whether the camera and microphone are allowed, rechecked on each return to the foreground. */
@@ -11,9 +11,7 @@ export function useCaptureAccess(): boolean {
   const { permissionStore } = useStores();
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void permissionStore.refreshPermissions();
-    });
+    const subscription = addForegroundListener(permissionStore.refreshPermissions);
     return () => subscription.remove();
   }, [permissionStore]);
 

@@ -66,15 +66,11 @@ export function useDeviceTest(target: TestTarget) {
   useEffect(() => {
     if (!isRunning) return;
     const orientation = getInterfaceOrientation(setupStore.getState().deviceOrientation);
-    void Promise.allSettled([
-      display.lockOrientation(orientation),
-      display.activateKeepAwake('deviceTest'),
-    ]);
+    display.lockOrientation(orientation).catch(() => undefined);
+    display.activateKeepAwake('deviceTest').catch(() => undefined);
     return () => {
-      void Promise.allSettled([
-        display.unlockOrientation(),
-        display.deactivateKeepAwake('deviceTest'),
-      ]);
+      display.unlockOrientation().catch(() => undefined);
+      display.deactivateKeepAwake('deviceTest').catch(() => undefined);
     };
   }, [isRunning, display, setupStore]);
 

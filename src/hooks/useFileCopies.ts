@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { type CopiesByFileId, findFileCopies } from '@/takes/fileCopies';
 import type { TakeRecord } from '@/takes/schema';
+import { isStill, isVideo } from '@/takes/takeRecord';
 
 import { useForegroundDate } from './useForegroundDate';
 import { useServices } from './useServices';
@@ -27,9 +28,7 @@ export function useFileCopies({ files }: TakeRecord): CopiesByFileId {
       if (isCurrent) setCopiesByFileId((known) => ({ ...known, ...Object.fromEntries(entries) }));
     }
     // Videos go first, so that playback never waits for a take's many stills.
-    void storeCopies(files.filter((file) => file.kind !== 'photo')).then(() =>
-      storeCopies(files.filter((file) => file.kind === 'photo')),
-    );
+    void storeCopies(files.filter(isVideo)).then(() => storeCopies(files.filter(isStill)));
     return () => {
       isCurrent = false;
     };

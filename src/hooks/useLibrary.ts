@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { selectIsBusy } from '@/stores/mediaActionStore';
+
 import { useStores } from './useStores';
 
 /** A link can open a screen before Camera has started the load. */
@@ -16,7 +18,7 @@ function useLoadStatus() {
 export function useTakeRecords() {
   const { libraryStore, mediaActionStore } = useStores();
   const loadStatus = useLoadStatus();
-  const isBusy = useStore(mediaActionStore, (state) => state.runningAction !== null);
+  const isBusy = useStore(mediaActionStore, selectIsBusy);
   const latestRecords = useStore(libraryStore, (state) => (isBusy ? null : state.records));
   const [records, setRecords] = useState(() => libraryStore.getState().records);
   if (latestRecords && latestRecords !== records) setRecords(latestRecords);

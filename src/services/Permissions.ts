@@ -1,4 +1,5 @@
-export type PermissionKind = 'camera' | 'microphone' | 'library';
+export const PERMISSION_KINDS = ['camera', 'microphone', 'library'] as const;
+export type PermissionKind = (typeof PERMISSION_KINDS)[number];
 
 export interface PermissionStatus {
   /**

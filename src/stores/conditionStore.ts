@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { computePlanBitrates } from '@/capture/bitrate';
-import { estimateSecondsLeft, START_THRESHOLD_BYTES } from '@/capture/storage';
+import { estimateSecondsLeft, hasSpaceForRecording } from '@/capture/storage';
 import type { CaptureEngine } from '@/services/CaptureEngine';
 import type { ThermalState } from '@modules/capture-engine/contract';
 
@@ -23,7 +23,7 @@ export function selectIsStorageLow({ secondsLeft }: ConditionState): boolean {
 }
 
 export function selectIsStorageFull({ freeBytes }: ConditionState): boolean {
-  return freeBytes !== null && freeBytes < START_THRESHOLD_BYTES;
+  return freeBytes !== null && !hasSpaceForRecording(freeBytes);
 }
 
 export function selectIsRecordingRefused(state: ConditionState): boolean {

@@ -98,13 +98,11 @@ export function createControlStore({
     const { plan } = setupStore.getState();
     if (!plan) return null;
     const { cropRects } = store.getState();
-    return {
-      ...plan,
-      ...createOutputPair((outputKind) => ({
-        ...plan[outputKind],
-        cropRect: cropRects[outputKind] ?? plan[outputKind].cropRect,
-      })),
-    };
+    const outputs = createOutputPair((outputKind) => ({
+      ...plan[outputKind],
+      cropRect: cropRects[outputKind] ?? plan[outputKind].cropRect,
+    }));
+    return { ...plan, ...outputs };
   }
 
   function setZoom(factor: number): Promise<void> {

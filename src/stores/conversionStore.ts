@@ -71,7 +71,7 @@ export function createConversionStore(
       if (!isWaiting()) return;
       job.state = 'running';
       await Promise.allSettled([display.activateKeepAwake('conversion'), convertVideos(job)]);
-      await Promise.allSettled([display.deactivateKeepAwake('conversion')]);
+      await display.deactivateKeepAwake('conversion').catch(() => undefined);
     }
     if (job.state !== 'cancelled') removeJob(job);
   }

@@ -27,6 +27,10 @@ interface MediaActionState {
   totalCount: number;
 }
 
+export function selectIsBusy({ runningAction }: MediaActionState): boolean {
+  return runningAction !== null;
+}
+
 interface MediaActionDependencies {
   context: TakeContext;
   conversionStore: ConversionStore;
@@ -52,7 +56,7 @@ export function createMediaActionStore({
   }
 
   async function exportToLibrary(selections: MediaSelection[]): Promise<void> {
-    if (store.getState().runningAction) return;
+    if (selectIsBusy(store.getState())) return;
     store.setState({ runningAction: 'export', totalCount: selections.length });
     const { library } = permissionStore.getState();
     if (!hasAccess(library) && library.canAskAgain)
@@ -92,7 +96,7 @@ export function createMediaActionStore({
     selections: MediaSelection[],
     libraryCopies: 'keep' | 'delete',
   ): Promise<boolean> {
-    if (store.getState().runningAction) return false;
+    if (selectIsBusy(store.getState())) return false;
     store.setState({ runningAction: 'delete', totalCount: selections.length });
     try {
       if (

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import {
   hasAccess,
+  PERMISSION_KINDS,
   type PermissionKind,
   type Permissions,
   type PermissionStatus,
@@ -12,7 +13,6 @@ import { createStoreView } from './storeView';
 
 type PermissionState = Record<PermissionKind, PermissionStatus>;
 
-const PERMISSION_KINDS: PermissionKind[] = ['camera', 'microphone', 'library'];
 const UNDETERMINED: PermissionStatus = { state: 'undetermined', canAskAgain: true };
 
 export function selectHasCaptureAccess({ camera, microphone }: PermissionState): boolean {

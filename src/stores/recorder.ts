@@ -39,8 +39,17 @@ interface RecorderDependencies {
 }
 
 /** Drives a take from start to finalization. A call that does not fit the phase is ignored. */
-export function createRecorder(dependencies: RecorderDependencies) {
-  const { context, controlStore, noticeStore, recordingStore, setupStore } = dependencies;
+export function createRecorder({
+  context,
+  controlStore,
+  conversionStore,
+  noticeStore,
+  permissionStore,
+  previewStore,
+  recordingStore,
+  setupStore,
+  takeSaver,
+}: RecorderDependencies) {
   const { captureEngine, repository } = context;
   let finishTimeout: ReturnType<typeof setTimeout> | undefined;
   let isPauseChanging = false;
@@ -69,23 +78,19 @@ export function createRecorder(dependencies: RecorderDependencies) {
     lastPhotoNumber = 0;
     pendingPhotos = Promise.resolve();
     try {
-      await Promise.all([
-        dependencies.conversionStore.preemptConversion(),
-        dependencies.previewStore.waitForPlan(),
-      ]);
-      const orientation = getOrientation(deviceOrientation);
+      await Promise.all([conversionStore.preemptConversion(), previewStore.waitForPlan()]);
       await startTake(context, {
         takeId,
         setup,
         plan,
-        orientation,
+        orientation: getOrientation(deviceOrientation),
         verticalZoom: controlStore.getState().zoomFactor,
       });
       changePhase(takeId, 'starting', 'recording');
     } catch (error) {
       updateTakeState(takeId, IDLE_RECORDING_STATE);
       noticeStore.showError('Couldn’t start recording', error);
-      await dependencies.permissionStore.refreshPermissions();
+      await permissionStore.refreshPermissions();
     }
   }
 
@@ -117,16 +122,11 @@ export function createRecorder(dependencies: RecorderDependencies) {
   }
 
   async function takePhoto(): Promise<void> {
+    if (isShutterThrottled || !selectIsCapturing(recordingStore.getState())) return;
     const { takeId, photoCount } = recordingStore.getState();
     const take = takeId && repository.findRecord(takeId)?.take;
     const photoFormat = setupStore.getState().setup?.settings.photoFormat;
-    if (
-      isShutterThrottled ||
-      !selectIsCapturing(recordingStore.getState()) ||
-      !take ||
-      !photoFormat
-    )
-      return;
+    if (!take || !photoFormat) return;
     isShutterThrottled = true;
     setTimeout(() => (isShutterThrottled = false), MIN_PHOTO_INTERVAL_MS);
 
@@ -154,7 +154,7 @@ export function createRecorder(dependencies: RecorderDependencies) {
       noticeStore.showNotice(RECORDING_NOTICES.finalizationFailed);
     }
     if (recordingStore.getState().takeId !== takeId) return;
-    void dependencies.previewStore.restartPreview();
+    void previewStore.restartPreview();
     recordingStore.setState(IDLE_RECORDING_STATE);
   }
 
@@ -174,7 +174,7 @@ export function createRecorder(dependencies: RecorderDependencies) {
       noticeStore.showNotice(
         record ? createFinishedTakeNotice(record) : RECORDING_NOTICES.discarded,
       );
-      if (record) void pendingPhotos.then(() => dependencies.takeSaver.saveTake(takeId));
+      if (record) void pendingPhotos.then(() => takeSaver.saveTake(takeId));
     } catch {
       noticeStore.showNotice(RECORDING_NOTICES.finalizationFailed);
     }

@@ -8,6 +8,7 @@ import {
   addFiles,
   findOriginalVideo,
   getLongestDurationMs,
+  isVideo,
   patchFile,
   patchTake,
 } from './takeRecord';
@@ -59,7 +60,7 @@ async function appendToTake(
   const file = createMediaFile(generateUuid(), owner.take, probe);
   const hasSameRole = ({ kind, outputKind }: MediaFile) =>
     kind === file.kind && outputKind === file.outputKind;
-  if (file.kind !== 'photo' && owner.files.some(hasSameRole)) return null;
+  if (isVideo(file) && owner.files.some(hasSameRole)) return null;
   if (file.kind === 'converted')
     file.sourceFileId = findOriginalVideo(owner, file.outputKind)?.id ?? null;
 

@@ -1,11 +1,12 @@
 import { OUTPUT_KINDS, type OutputKind } from '@modules/capture-engine/contract';
 
 import type { MediaFile, TakeRecord } from './schema';
+import { isStill, isVideo } from './takeRecord';
 
 /** Lists the videos of one output, the original before its converted copy. */
 export function listVideos({ files }: TakeRecord, outputKind: OutputKind): MediaFile[] {
   return files
-    .filter((file) => file.kind !== 'photo' && file.outputKind === outputKind)
+    .filter((file) => isVideo(file) && file.outputKind === outputKind)
     .sort((left, right) => Number(left.kind === 'converted') - Number(right.kind === 'converted'));
 }
 
@@ -19,14 +20,14 @@ function compareStills(left: MediaFile, right: MediaFile): number {
 
 /** Lists the stills by shutter press, vertical first. Stills without a `photoNumber` come last. */
 export function listStills({ files }: TakeRecord): MediaFile[] {
-  return files.filter((file) => file.kind === 'photo').sort(compareStills);
+  return files.filter(isStill).sort(compareStills);
 }
 
 /** The stills of one shutter press count as one photo. `files` may belong to several takes. */
 export function countPhotos(files: readonly MediaFile[]): number {
-  const stills = files.filter((file) => file.kind === 'photo');
-  return new Set(stills.map(({ id, takeId, photoNumber }) => `${takeId}/${photoNumber ?? id}`))
-    .size;
+  const stills = files.filter(isStill);
+  const photoKeys = stills.map(({ id, takeId, photoNumber }) => `${takeId}/${photoNumber ?? id}`);
+  return new Set(photoKeys).size;
 }
 
 export function sumSizeBytes(files: readonly MediaFile[]): number {

@@ -3,6 +3,7 @@ import type { OutputKind } from '@modules/capture-engine/contract';
 import { listStills, listVideos } from './fileLists';
 import type { MediaFile, TakeRecord } from './schema';
 import type { MediaSelection } from './selection';
+import { isVideo } from './takeRecord';
 
 export const GALLERY_FILTERS = ['all', 'vertical', 'horizontal', 'photos'] as const;
 export type GalleryFilter = (typeof GALLERY_FILTERS)[number];
@@ -40,7 +41,7 @@ export function getCellSelection({ record, file }: GalleryCell): MediaSelection 
 
 /** The file that pictures one output of a take. Stills stand in only once no video remains. */
 export function findCoverFile(record: TakeRecord, outputKind: OutputKind): MediaFile | undefined {
-  return record.files.some((file) => file.kind !== 'photo')
+  return record.files.some(isVideo)
     ? listVideos(record, outputKind).at(-1)
     : listStills(record).find((still) => still.outputKind === outputKind);
 }

@@ -2,7 +2,7 @@ import type { Orientation } from '@/capture/orientation';
 import { createOutputPair } from '@/capture/outputPair';
 import { buildRecordingRequest } from '@/capture/recordingRequest';
 import type { CaptureSetup } from '@/capture/resolveSettings';
-import { START_THRESHOLD_BYTES } from '@/capture/storage';
+import { hasSpaceForRecording, START_THRESHOLD_BYTES } from '@/capture/storage';
 import type { CapturePlan } from '@modules/capture-engine/contract';
 
 import { deleteFromApp } from './deleteMedia';
@@ -55,7 +55,7 @@ export async function startTake(context: TakeContext, parameters: TakeParameters
   const { takeId, setup, plan } = parameters;
 
   const freeBytes = await captureEngine.getFreeBytes();
-  if (freeBytes < START_THRESHOLD_BYTES) {
+  if (!hasSpaceForRecording(freeBytes)) {
     throw new TakeError(
       'storageTooLowToRecord',
       `freeBytes ${freeBytes} is below ${START_THRESHOLD_BYTES}`,

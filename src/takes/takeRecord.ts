@@ -6,6 +6,14 @@ export function isUnfinished({ status }: Take): boolean {
   return status === 'recording' || status === 'finalizing';
 }
 
+export function isStill({ kind }: MediaFile): boolean {
+  return kind === 'photo';
+}
+
+export function isVideo(file: MediaFile): boolean {
+  return !isStill(file);
+}
+
 export function isOriginalVideo({ kind }: MediaFile): boolean {
   return kind === 'vertical' || kind === 'horizontal';
 }

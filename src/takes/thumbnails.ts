@@ -2,7 +2,7 @@ import { requireFileUri } from './locateFile';
 import { getThumbnailDirectory, getThumbnailPath } from './paths';
 import type { MediaFile } from './schema';
 import type { TakeContext } from './TakeContext';
-import { patchFile } from './takeRecord';
+import { isStill, isVideo, patchFile } from './takeRecord';
 
 async function createThumbnailIfMissing(context: TakeContext, file: MediaFile): Promise<void> {
   const { fileStore, mediaProcessor, repository } = context;
@@ -10,7 +10,7 @@ async function createThumbnailIfMissing(context: TakeContext, file: MediaFile): 
 
   const sourceUri = await requireFileUri(context, file);
   const thumbnailPath = getThumbnailPath(file);
-  const mediaType = file.kind === 'photo' ? 'image' : 'video';
+  const mediaType = isStill(file) ? 'image' : 'video';
   await fileStore.createDirectory(getThumbnailDirectory(file.takeId));
   await mediaProcessor.createThumbnail(sourceUri, mediaType, fileStore.getUri(thumbnailPath));
   await repository.updateRecord(file.takeId, (record) =>
@@ -22,12 +22,10 @@ async function createThumbnailIfMissing(context: TakeContext, file: MediaFile): 
 export function createMissingThumbnails(context: TakeContext, takeId: string): Promise<void> {
   return context.runExclusive(takeId, async () => {
     const files = context.repository.findRecord(takeId)?.files ?? [];
-    // Videos go first because Camera shows their thumbnail. Photos go one by one to bound memory.
-    const batches = [
-      files.filter((file) => file.kind !== 'photo'),
-      ...files.filter((file) => file.kind === 'photo').map((file) => [file]),
-    ];
-    for (const batch of batches)
-      await Promise.allSettled(batch.map((file) => createThumbnailIfMissing(context, file)));
+    const createThumbnail = (file: MediaFile) =>
+      createThumbnailIfMissing(context, file).catch(() => undefined);
+    // Videos are first because Camera shows their thumbnail. Stills are sequential to bound memory.
+    await Promise.all(files.filter(isVideo).map(createThumbnail));
+    for (const still of files.filter(isStill)) await createThumbnail(still);
   });
 }

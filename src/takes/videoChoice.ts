@@ -2,6 +2,7 @@ import { OUTPUT_KINDS, type OutputKind } from '@modules/capture-engine/contract'
 
 import { listVideos } from './fileLists';
 import type { MediaFile, TakeRecord } from './schema';
+import { isVideo } from './takeRecord';
 
 /** Which of a take's videos to play. */
 export interface VideoChoice {
@@ -23,7 +24,7 @@ function getVariant({ kind }: MediaFile): VideoChoice['variant'] {
 
 /** Chooses `file` when it is a video. */
 export function getInitialVideoChoice(file: MediaFile | undefined): VideoChoice {
-  return file && file.kind !== 'photo'
+  return file && isVideo(file)
     ? { output: file.outputKind, variant: getVariant(file) }
     : { output: 'vertical', variant: 'converted' };
 }

@@ -1,4 +1,9 @@
-import type { CaptureFormat, FormatLens } from '@/capture/captureFormat';
+import {
+  getCropPct,
+  supportsStabilization,
+  type CaptureFormat,
+  type FormatLens,
+} from '@/capture/captureFormat';
 import { getAspectRatioName } from '@/capture/formatCatalog';
 import { getPixelCount } from '@/capture/geometry';
 import type { CaptureSetup } from '@/capture/resolveSettings';
@@ -28,19 +33,19 @@ export function describeShape({ lens, sensorSize, sources }: CaptureFormat): str
 }
 
 export function describeAbilities(format: CaptureFormat): string {
-  const { lens, fovDeg, sources, maxFps, stabilizationModes } = format;
+  const { lens, fovDeg, sources, maxFps } = format;
   const fovsDeg = lens === 'both' ? [fovDeg, sources.horizontal.format.fovDeg] : [fovDeg];
   return [
     `${fovsDeg.map((valueDeg) => `${Math.round(valueDeg)}°`).join(' and ')} view`,
     `Up to ${maxFps} fps`,
-    stabilizationModes.length > 1 ? 'Stabilization' : 'No stabilization',
+    supportsStabilization(format) ? 'Stabilization' : 'No stabilization',
   ].join(' · ');
 }
 
 /** Says what reduces this format's sizes, and which settings it would change. */
 export function describeEffects({ format, settings, changedKeys }: CaptureSetup): string[] {
   const { stabilization } = settings;
-  const cropPct = format.stabilizationModes.find(({ mode }) => mode === stabilization)?.cropPct;
+  const cropPct = getCropPct(format, stabilization);
   const effects: string[] = [];
   if (format.encoderFit.scale < 1) effects.push('Scaled to what this phone can encode');
   if (cropPct)

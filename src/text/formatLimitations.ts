@@ -1,4 +1,9 @@
-import { canCarryLog, type CaptureFormat } from '@/capture/captureFormat';
+import {
+  canCarryLog,
+  supportsLog,
+  supportsStabilization,
+  type CaptureFormat,
+} from '@/capture/captureFormat';
 import type { FormatCatalog } from '@/capture/formatCatalog';
 import type { CaptureSetup } from '@/capture/resolveSettings';
 
@@ -25,8 +30,8 @@ function explainMissingFeature(
 
 /** Returns undefined when the format records log. */
 export function explainMissingLog({ format }: CaptureSetup, catalog: FormatCatalog) {
-  const hasLog = ({ logProfile }: CaptureFormat) => logProfile !== null;
-  return hasLog(format) ? undefined : explainMissingFeature('log', hasLog, format, catalog);
+  if (supportsLog(format)) return undefined;
+  return explainMissingFeature('log', supportsLog, format, catalog);
 }
 
 /** Returns undefined when a mode other than Off is available. */
@@ -34,10 +39,8 @@ export function explainMissingStabilization(
   { format, options, settings }: CaptureSetup,
   catalog: FormatCatalog,
 ) {
-  const hasModes = ({ stabilizationModes }: Pick<CaptureFormat, 'stabilizationModes'>) =>
-    stabilizationModes.some(({ mode }) => mode !== 'off');
-  if (hasModes(options)) return undefined;
-  return hasModes(format)
+  if (supportsStabilization(options)) return undefined;
+  return supportsStabilization(format)
     ? `This format can’t stabilize at ${settings.fps} fps. Choose a lower frame rate.`
-    : explainMissingFeature('stabilization', hasModes, format, catalog);
+    : explainMissingFeature('stabilization', supportsStabilization, format, catalog);
 }

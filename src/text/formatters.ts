@@ -27,6 +27,10 @@ export function formatBytes(sizeBytes: number): string {
   return `${(sizeBytes / 1e9).toLocaleString(undefined, { maximumFractionDigits: 1 })} GB`;
 }
 
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
 /** `noun` is singular, and forms its plural with an s. */
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,7 +1,7 @@
 import type { FileCopies } from '@/takes/fileCopies';
 import { countPhotos, sumSizeBytes } from '@/takes/fileLists';
 import type { MediaFile, TakeRecord } from '@/takes/schema';
-import { getLongestDurationMs } from '@/takes/takeRecord';
+import { getLongestDurationMs, isVideo } from '@/takes/takeRecord';
 
 import { formatBytes, formatCount, formatDuration } from './formatters';
 import { OUTPUT_KIND_LABELS } from './labels';
@@ -31,7 +31,7 @@ export function getFilePhrase(file: MediaFile): string {
 
 /** For example, "2 videos and 1 photo". */
 export function describeFileCounts(files: readonly MediaFile[]): string {
-  const videoCount = files.filter((file) => file.kind !== 'photo').length;
+  const videoCount = files.filter(isVideo).length;
   const photoCount = countPhotos(files);
   return [
     videoCount > 0 && formatCount(videoCount, 'video'),

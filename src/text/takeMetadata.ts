@@ -1,6 +1,7 @@
 import { countPhotos } from '@/takes/fileLists';
 import type { MediaFile, Take, TakeRecord } from '@/takes/schema';
 
+import { formatZoom } from './cameraTexts';
 import { formatDuration, formatSize } from './formatters';
 import {
   CODEC_LABELS,
@@ -32,8 +33,7 @@ function describeLens({ lens, verticalZoom }: Take, { outputKind }: MediaFile): 
   if (lens === null) return null;
   if (lens === 'front') return LENS_LABELS.front;
   if (lens === 'both' && outputKind === 'horizontal') return LENS_LABELS.ultrawide;
-  const zoom = Math.round((verticalZoom ?? 1) * 10) / 10;
-  return `${LENS_LABELS.wide} · ${zoom.toLocaleString()}×`;
+  return `${LENS_LABELS.wide} · ${formatZoom(verticalZoom ?? 1)}`;
 }
 
 function describeEncoding({ codec, container }: Take): string {

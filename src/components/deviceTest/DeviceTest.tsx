@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
+import { listAllFormats } from '@/capture/formatCatalog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { listAllFormats, type TestTarget } from '@/deviceTest/runDeviceTest';
+import type { TestTarget } from '@/deviceTest/runDeviceTest';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDeviceTest } from '@/hooks/useDeviceTest';
 import { describeTestError } from '@/text/deviceTestReport';

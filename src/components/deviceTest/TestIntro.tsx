@@ -4,13 +4,14 @@ import Layers from 'lucide-react-native/icons/layers';
 import Video from 'lucide-react-native/icons/video';
 import { useStore } from 'zustand';
 
+import { listAllFormats } from '@/capture/formatCatalog';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { CLIP_DURATION_MS } from '@/deviceTest/recordClip';
-import { listAllFormats, type TestScope, type TestTarget } from '@/deviceTest/runDeviceTest';
+import type { TestScope, TestTarget } from '@/deviceTest/runDeviceTest';
 import { useStores } from '@/hooks/useStores';
 import { describeSettings } from '@/text/deviceTestReport';
 import { describeFormat } from '@/text/formatDescriptions';

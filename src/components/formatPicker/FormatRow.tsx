@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 
-import { getFileSizes } from '@/capture/captureFormat';
+import { getFileSizes, supportsLog } from '@/capture/captureFormat';
 import type { Orientation } from '@/capture/orientation';
 import type { CaptureSetup } from '@/capture/resolveSettings';
 import { Badge } from '@/components/ui/Badge';
@@ -33,7 +33,7 @@ function getAccessibleName(setup: CaptureSetup): string {
     const { vertical, horizontal } = getFileSizes(format, orientation, settings.stabilization);
     return `${ORIENTATION_LABELS[orientation]}: vertical ${formatSize(vertical)}, horizontal ${formatSize(horizontal)}`;
   });
-  const title = `${formatSize(format.sensorSize)}${format.logProfile ? ', log' : ''}`;
+  const title = `${formatSize(format.sensorSize)}${supportsLog(format) ? ', log' : ''}`;
   return [title, ...sizeTexts, describeAbilities(format), ...describeEffects(setup)].join('. ');
 }
 
@@ -53,7 +53,7 @@ export function FormatRow({ setup, currentOrientation, isSelected, onSelect }: F
         <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.shape}>
           {describeShape(format)}
         </Text>
-        {format.logProfile !== null && <Badge label="LOG" variant="accentSubtle" />}
+        {supportsLog(format) && <Badge label="LOG" variant="accentSubtle" />}
         {isSelected && <Icon icon={CircleCheck} color="accent" size={22} />}
       </View>
       {LISTED_ORIENTATIONS.map((orientation) => (

@@ -1,3 +1,5 @@
+import { supportsLog } from '@/capture/captureFormat';
+import { listAllFormats } from '@/capture/formatCatalog';
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -6,9 +8,7 @@ import { explainMissingLog } from '@/text/formatLimitations';
 import type { FormatSectionProps } from './SectionProps';
 
 export function ColorSection({ setup, catalog, disabled, onChange }: FormatSectionProps) {
-  const hasAnyLogFormat = Object.values(catalog)
-    .flat()
-    .some(({ logProfile }) => logProfile !== null);
+  const hasAnyLogFormat = listAllFormats(catalog).some(supportsLog);
 
   return (
     <Section label="Color">
@@ -18,7 +18,7 @@ export function ColorSection({ setup, catalog, disabled, onChange }: FormatSecti
           description={explainMissingLog(setup, catalog)}
           value={setup.settings.logEnabled}
           onChange={(logEnabled) => onChange({ logEnabled })}
-          disabled={disabled || setup.format.logProfile === null}
+          disabled={disabled || !supportsLog(setup.format)}
         />
         {hasAnyLogFormat && (
           <SwitchRow

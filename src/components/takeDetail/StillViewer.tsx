@@ -15,6 +15,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useStores } from '@/hooks/useStores';
+import { selectIsBusy } from '@/stores/mediaActionStore';
 import type { CopiesByFileId } from '@/takes/fileCopies';
 import type { MediaFile, TakeRecord } from '@/takes/schema';
 import { createCellDeletionPrompt, type DeletionPrompt } from '@/text/deletionPrompts';
@@ -47,7 +48,7 @@ export function StillViewer({
   const { mediaActionStore } = useStores();
   const { bottom } = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const isBusy = useStore(mediaActionStore, (state) => state.runningAction !== null);
+  const isBusy = useStore(mediaActionStore, selectIsBusy);
   const [pageSize, setPageSize] = useState<PixelSize>();
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [deletionPrompt, setDeletionPrompt] = useState<DeletionPrompt | null>(null);

@@ -11,9 +11,11 @@ import { BUSY_REASON, MediaActionProgress, TaskProgress } from '@/components/tak
 import { Card } from '@/components/ui/Card';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useStores } from '@/hooks/useStores';
+import { selectIsBusy } from '@/stores/mediaActionStore';
 import type { CopiesByFileId } from '@/takes/fileCopies';
 import type { MediaFile, TakeRecord } from '@/takes/schema';
 import { listConvertibleVideos } from '@/takes/takeRecord';
+import { formatPercent } from '@/text/formatters';
 import { getFileTitle } from '@/text/mediaDescriptions';
 
 import { ActionTile } from './ActionTile';
@@ -37,7 +39,7 @@ export function TakeActions({
   const { conversionStore, mediaActionStore } = useStores();
   const takeId = record.take.id;
   const conversionFraction = useStore(conversionStore, (state) => state.progressByTakeId[takeId]);
-  const isBusy = useStore(mediaActionStore, (state) => state.runningAction !== null);
+  const isBusy = useStore(mediaActionStore, selectIsBusy);
   const [isChoosingVideo, setIsChoosingVideo] = useState(false);
   const isConverting = conversionFraction !== undefined;
   const busyReason = isBusy ? BUSY_REASON : undefined;
@@ -93,7 +95,7 @@ export function TakeActions({
         <Card>
           <TaskProgress
             label="Converting to Rec.709"
-            detail={`${Math.round(conversionFraction * 100)}%`}
+            detail={formatPercent(conversionFraction)}
             fraction={conversionFraction}
             onCancel={() => conversionStore.cancelConversion(takeId)}
           />

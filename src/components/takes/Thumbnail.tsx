@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useServices } from '@/hooks/useServices';
 import type { MediaFile } from '@/takes/schema';
+import { isStill } from '@/takes/takeRecord';
 import { colors } from '@/theme';
 
 interface ThumbnailProps {
@@ -18,7 +19,7 @@ interface ThumbnailProps {
 
 function getFallbackIcon(file: MediaFile | undefined) {
   if (!file) return VideoOff;
-  return file.kind === 'photo' ? ImageIcon : Film;
+  return isStill(file) ? ImageIcon : Film;
 }
 
 /** Fills its parent with a file's thumbnail, or with an icon when that is missing. Decorative. */

@@ -13,6 +13,7 @@ import { createSliderProps } from '@/components/ui/sliderAccessibility';
 import type { ViewSize } from '@/components/ui/ViewSize';
 import { useReframedOutput } from '@/hooks/useCameraState';
 import { useStores } from '@/hooks/useStores';
+import { formatPercent } from '@/text/formatters';
 import { OUTPUT_KIND_LABELS } from '@/text/labels';
 import { colors, radii, spacing } from '@/theme';
 import type { OutputKind } from '@modules/capture-engine/contract';
@@ -77,7 +78,7 @@ function ReframeArrows({ outputKind, size, range }: ReframeOverlayProps & { rang
   const sliderProps = createSliderProps({
     label: `${OUTPUT_KIND_LABELS[outputKind]} frame position`,
     fraction,
-    valueText: `${Math.round(fraction * 100)}% from the ${origin}`,
+    valueText: `${formatPercent(fraction)} from the ${origin}`,
     onStep: moveCrop,
   });
   return (

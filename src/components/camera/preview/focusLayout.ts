@@ -1,5 +1,5 @@
 import { clampValue } from '@/capture/clamp';
-import { mapCropRectToPreview } from '@/capture/coordinates';
+import { mapSensorPointToPreview } from '@/capture/coordinates';
 import type { ViewSize } from '@/components/ui/ViewSize';
 import type { NormalizedPoint, OutputPlan } from '@modules/capture-engine/contract';
 
@@ -15,14 +15,6 @@ const SLIDER_OVERHANG = 22;
 const LABEL_SIZE = { width: 80, height: 24 };
 /** The strip at the top of a preview that holds its reset button. */
 const BUTTON_CLEARANCE = 32;
-
-function mapSensorPointToPreview({ x, y }: NormalizedPoint, output: OutputPlan): NormalizedPoint {
-  const { width, height } = output.sourceSize;
-  const pointRect = { x: x * width, y: y * height, width: 0, height: 0 };
-  const point = mapCropRectToPreview({ ...output, cropRect: pointRect });
-  const crop = mapCropRectToPreview(output);
-  return { x: (point.x - crop.x) / crop.width, y: (point.y - crop.y) / crop.height };
-}
 
 function centerWithinBounds(x: number, y: number, { width, height }: ViewSize, bounds: ViewSize) {
   return {

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampValue } from '@/capture/clamp';
 import { listZoomSteps, mapFractionToZoom, mapZoomToFraction } from '@/capture/zoomScale';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
@@ -57,7 +58,7 @@ export function ZoomColumn({ height }: { height: number }) {
     .onUpdate(({ y }) => {
       'worklet';
       const fraction = 1 - (y - STEP_SIZE / 2) / trackLength;
-      dragFraction.set(clamp(fraction, 0, 1));
+      dragFraction.set(clampValue(fraction, 0, 1));
       scheduleOnRN(applyFraction, fraction);
     })
     .onFinalize(() => {
