@@ -84,6 +84,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { ignores: [...TEST_FILES, 'bench/**'], rules: { curly: ['error', 'multi-line'] } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
     files: SHIPPED_FILES,

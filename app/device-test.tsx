@@ -7,13 +7,13 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useDeviceCaps } from '@/hooks/useDeviceCaps';
 
 export default function DeviceTestScreen() {
-  const { capture, isLoading, retryLoading } = useDeviceCaps();
+  const { captureDevice, isLoading, retryLoading } = useDeviceCaps();
 
   return (
     <Screen>
       <ScreenHeader title="Test this phone" />
-      {capture && <DeviceTest target={capture} />}
-      {!capture && !isLoading && (
+      {captureDevice && <DeviceTest target={captureDevice} />}
+      {!captureDevice && !isLoading && (
         <EmptyState
           icon={VideoOff}
           title="Camera unavailable"

@@ -18,14 +18,14 @@ import { describeFormat } from '@/text/formatDescriptions';
 export default function SettingsScreen() {
   const { recordingStore, setupStore } = useStores();
   const isLocked = useStore(recordingStore, selectIsTakeActive);
-  const { capture, isLoading, retryLoading } = useDeviceCaps();
+  const { captureDevice, isLoading, retryLoading } = useDeviceCaps();
   const sectionProps = { disabled: isLocked, onChange: setupStore.changeSettings };
 
   return (
     <Screen>
       <ScreenHeader
         title="Settings"
-        subtitle={capture ? describeFormat(capture.setup.format) : undefined}
+        subtitle={captureDevice ? describeFormat(captureDevice.setup.format) : undefined}
       />
       {!isLoading && (
         <ScrollColumn>
@@ -36,11 +36,11 @@ export default function SettingsScreen() {
               message="You can change settings once the take is saved."
             />
           )}
-          {capture ? (
+          {captureDevice ? (
             <>
-              <VideoSection {...capture} {...sectionProps} />
-              <StabilizationSection {...capture} {...sectionProps} />
-              <ColorSection {...capture} {...sectionProps} />
+              <VideoSection {...captureDevice} {...sectionProps} />
+              <StabilizationSection {...captureDevice} {...sectionProps} />
+              <ColorSection {...captureDevice} {...sectionProps} />
             </>
           ) : (
             <Banner
@@ -50,7 +50,7 @@ export default function SettingsScreen() {
               action={{ label: 'Try again', onPress: retryLoading }}
             />
           )}
-          <SavingSection setup={capture?.setup} {...sectionProps} />
+          <SavingSection setup={captureDevice?.setup} {...sectionProps} />
           <AboutSections disabled={isLocked} />
         </ScrollColumn>
       )}

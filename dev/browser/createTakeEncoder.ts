@@ -11,7 +11,7 @@ import type { TakeEncoder } from '../fakes/MediaRenderer';
 
 const SAMPLE_RATE_HZ = 48_000;
 
-/** A quiet tone whose pitch wanders, so that no two seconds of audio are equal. */
+/** A quiet tone whose pitch varies, so that no two seconds of audio are equal. */
 function synthesizeAudio(startSeconds: number, durationSeconds: number): AudioSample {
   const data = new Float32Array(Math.round(durationSeconds * SAMPLE_RATE_HZ)).map((_, index) => {
     const seconds = startSeconds + index / SAMPLE_RATE_HZ;
@@ -67,9 +67,9 @@ export function createTakeEncoder(
     let encodedCount = 0;
     while (!isFinishing || encodedCount < getFrameCount()) {
       // One frame covers all that are due, so a slow machine lowers the rate and builds no backlog.
-      const dueCount = getFrameCount() - encodedCount;
-      if (dueCount > 0) await encodeFrame(encodedCount / fps, dueCount / fps);
-      encodedCount += dueCount;
+      const pendingFrameCount = getFrameCount() - encodedCount;
+      if (pendingFrameCount > 0) await encodeFrame(encodedCount / fps, pendingFrameCount / fps);
+      encodedCount += pendingFrameCount;
       await new Promise((resolve) => setTimeout(resolve, 500 / fps));
     }
     // Finalizing the vertical file flushes the last audio packets into the horizontal one.

@@ -2,7 +2,7 @@ import type { OutputKind } from '@modules/capture-engine/contract';
 
 import type { CameraSession } from '../fakes/engine/CameraSession';
 
-/** The angle that a scene image spans: the widest lens plus room for the drift. */
+/** The angle that a scene image spans: the widest lens plus a margin for the drift. */
 const SCENE_FOV_DEG = 112;
 const DRIFT_FRACTION = 0.012;
 const TORCH_EV = 0.7;

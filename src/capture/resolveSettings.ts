@@ -46,8 +46,9 @@ export function resolveFormat(saved: Settings, catalog: FormatCatalog): CaptureF
 
 function selectOption<Option>(options: Option[], preferred: Option | null | undefined): Option {
   const selected = options.find((option) => option === preferred) ?? options[0];
-  if (selected === undefined)
+  if (selected === undefined) {
     throw new Error(`options is empty; preferred is ${String(preferred)}`);
+  }
   return selected;
 }
 

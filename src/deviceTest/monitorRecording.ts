@@ -24,12 +24,12 @@ export function monitorRecording(captureEngine: CaptureEngine, takeId: string) {
 
   /** Also resolves when the recording finishes before `targetMs`. */
   function waitUntilDuration(targetMs: number): Promise<unknown> {
-    const arrival = new Promise<void>((resolve) => {
+    const targetReached = new Promise<void>((resolve) => {
       addDurationListener((durationMs) => {
         if (durationMs >= targetMs) resolve();
       });
     });
-    return Promise.race([arrival, result]);
+    return Promise.race([targetReached, result]);
   }
 
   function removeListeners(): void {

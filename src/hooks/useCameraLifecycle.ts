@@ -38,7 +38,7 @@ function useOrientationLockWhileFocused(): void {
   const navigation = useNavigation<NativeStackNavigationProp<{ index: undefined }>>();
   useFocusEffect(
     useCallback(() => {
-      // The first lock waits for a sample: the stored orientation dates from the last focus.
+      // The first lock waits for a sample: the stored orientation is stale after a blur.
       let lockedOrientation: InterfaceOrientation | undefined;
       const subscription = motionSensor.addGravityListener((gravity) => {
         setupStore.applyGravity(gravity);

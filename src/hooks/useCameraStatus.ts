@@ -4,7 +4,7 @@ import { selectIsStorageFull, selectIsStorageLow } from '@/stores/conditionStore
 
 import { useStores } from './useStores';
 
-/** Returns the most important fact about the camera: first the take, then what would prevent one. */
+/** Returns the highest-priority status: the take's phase, then what prevents a take. */
 export function useCameraStatus() {
   const { conditionStore, previewStore, recordingStore, triggerStore } = useStores();
   const phase = useStore(recordingStore, (state) => state.phase);

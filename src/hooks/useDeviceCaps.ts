@@ -17,7 +17,7 @@ export function useDeviceCaps() {
 
   return {
     /** Null while loading, and when the camera cannot be read or lists no format. */
-    capture: device && setup && { ...device, setup },
+    captureDevice: device && setup && { ...device, setup },
     isLoading,
     retryLoading: () => setIsLoading(true),
   };

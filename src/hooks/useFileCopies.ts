@@ -10,8 +10,8 @@ import { useServices } from './useServices';
 import { useStores } from './useStores';
 
 /**
- * Locates every file of a take. It looks again when the record or library access changes, and when
- * the user returns to the app, possibly from Files or Photos.
+ * Locates every file of a take. The lookup repeats when the record or library access changes, and
+ * when the user returns to the app, possibly from Files or Photos.
  */
 export function useFileCopies({ files }: TakeRecord): CopiesByFileId {
   const services = useServices();

@@ -14,7 +14,7 @@ function useLoadStatus() {
   return useStore(libraryStore, (state) => state.loadStatus);
 }
 
-/** An export or deletion changes one record at a time. The list follows once, when it ends. */
+/** An export or deletion changes one record at a time. `records` updates once, when it ends. */
 export function useTakeRecords() {
   const { libraryStore, mediaActionStore } = useStores();
   const loadStatus = useLoadStatus();

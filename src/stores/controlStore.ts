@@ -72,8 +72,9 @@ export function createControlStore({
     // A drag that began on the previous plan would send a crop of the wrong size.
     dragOrigins = {};
     if (current.setup?.format !== previous.setup?.format) store.setState(store.getInitialState());
-    else if (current.deviceOrientation !== previous.deviceOrientation)
+    else if (current.deviceOrientation !== previous.deviceOrientation) {
       store.setState({ cropRects: {} });
+    }
   });
 
   /** Shows `value` at once, and reverts it if the engine refuses. */

@@ -52,7 +52,7 @@ export function createConversionStore(
     const reportError = (error: unknown) => {
       if (!isStopped()) noticeStore.showError('Couldn’t convert to Rec.709', error);
     };
-    // An earlier attempt may have moved its file into place without recording it.
+    // An earlier attempt may have moved its file to the take directory without updating the record.
     await reconcileTake(context, job.takeId).catch(reportError);
     const record = repository.findRecord(job.takeId);
     if (!record) return;

@@ -59,8 +59,9 @@ export function createMediaActionStore({
     if (selectIsBusy(store.getState())) return;
     store.setState({ runningAction: 'export', totalCount: selections.length });
     const { library } = permissionStore.getState();
-    if (!hasAccess(library) && library.canAskAgain)
+    if (!hasAccess(library) && library.canAskAgain) {
       await permissionStore.requestPermission('library');
+    }
 
     const outcomes: SaveOutcome[] = [];
     for (const selection of selections) {

@@ -7,7 +7,7 @@ export const POSITION_INTERVAL_MS = 200;
 
 /** Less than one frame at 30 fps. */
 const DRIFT_TOLERANCE_MS = 20;
-/** A seek stalls the picture, so a smaller drift is closed by a change of rate. */
+/** A seek stalls playback, so a smaller drift is corrected by a change of rate. */
 const DRIFT_SEEK_THRESHOLD_MS = 400;
 /** Exact as a 32-bit float, which is how the native players report their rate. */
 const RATE_CORRECTION = 0.125;
@@ -87,16 +87,17 @@ export function createPlaybackStore() {
     const driftMs = (secondary.currentTime - primary.currentTime) * 1000;
     // Both seek, because the primary would run ahead again during the secondary's seek.
     if (Math.abs(driftMs) > DRIFT_SEEK_THRESHOLD_MS) return seekTo(primary.currentTime * 1000);
-    const isInStep = Math.abs(driftMs) <= DRIFT_TOLERANCE_MS;
-    const rate = isInStep ? 1 : 1 - Math.sign(driftMs) * RATE_CORRECTION;
+    const isInSync = Math.abs(driftMs) <= DRIFT_TOLERANCE_MS;
+    const rate = isInSync ? 1 : 1 - Math.sign(driftMs) * RATE_CORRECTION;
     if (secondary.playbackRate !== rate) secondary.playbackRate = rate;
   }
 
   /** The system pauses a player for a call or in the background, and a headset can start one. */
   function followExternalChange(player: VideoPlayer): void {
     const { isPlaying, isScrubbing } = store.getState();
-    if (!isScrubbing && player.status !== 'loading' && player.playing !== isPlaying)
+    if (!isScrubbing && player.status !== 'loading' && player.playing !== isPlaying) {
       togglePlayback();
+    }
   }
 
   /** `player` has loaded its video. Call the returned function before the player is released. */

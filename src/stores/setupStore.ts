@@ -99,8 +99,9 @@ export function createSetupStore({
   function selectMode(lastMode: CaptureMode): void {
     const settings = store.getState().setup?.settings;
     if (isLocked() || !settings || settings.lastMode === lastMode) return;
-    if (settings.cameraFacing === 'front')
+    if (settings.cameraFacing === 'front') {
       noticeStore.showNotice(SETTINGS_NOTICES.switchedToRearCameras);
+    }
     changeSettings({ lastMode, cameraFacing: 'back' });
   }
 

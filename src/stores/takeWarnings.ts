@@ -6,7 +6,7 @@ import { selectIsStorageLow, type ConditionStore } from './conditionStore';
 import type { NoticeStore } from './noticeStore';
 import { selectIsCapturing, type RecordingStore } from './recordingStore';
 
-/** Fewer drops are not visible, and are not worth interrupting the creator for. */
+/** Fewer dropped frames are not visible in the video. */
 const DROPPED_FRAME_WARNING_COUNT = 3;
 
 interface WarningDependencies {
@@ -16,7 +16,7 @@ interface WarningDependencies {
   recordingStore: RecordingStore;
 }
 
-/** Warns during a take before it is stopped or spoiled. A lasting condition warns once per take. */
+/** Shows a notice, once per take, for each condition that can stop or degrade the recording. */
 export function watchTakeWarnings({
   audioStore,
   conditionStore,
@@ -41,9 +41,10 @@ export function watchTakeWarnings({
     const conditions = conditionStore.getState();
     if (!selectIsCapturing(recording)) return dismissShownNotices();
     if (selectIsStorageLow(conditions)) showNoticeOnce(RECORDING_NOTICES.storageLow);
-    if (conditions.thermalState !== 'nominal') showNoticeOnce(RECORDING_NOTICES.hotPhone);
-    if (recording.droppedFrameCount >= DROPPED_FRAME_WARNING_COUNT)
+    if (conditions.thermalState !== 'nominal') showNoticeOnce(RECORDING_NOTICES.thermalWarning);
+    if (recording.droppedFrameCount >= DROPPED_FRAME_WARNING_COUNT) {
       showNoticeOnce(RECORDING_NOTICES.droppedFrames);
+    }
     if (audioStore.getState().warning === 'silence') showNoticeOnce(RECORDING_NOTICES.silence);
   }
 

@@ -55,7 +55,7 @@ export function createTriggerStore({
     if (selectIsTakeActive(recordingStore.getState())) return recorder.stopRecording();
     if (store.getState().countdownSecondsLeft !== null) return clearCountdown();
     if (!isPreviewAvailable()) return;
-    // The refusal must appear before the user has walked into the shot.
+    // Skips the countdown, so that the error appears while the user is still at the phone.
     if (selectIsRecordingRefused(conditionStore.getState())) return recorder.startRecording();
     return runCountdown(preferenceStore.getState().countdownSeconds);
   }

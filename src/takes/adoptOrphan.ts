@@ -61,8 +61,9 @@ async function appendToTake(
   const hasSameRole = ({ kind, outputKind }: MediaFile) =>
     kind === file.kind && outputKind === file.outputKind;
   if (isVideo(file) && owner.files.some(hasSameRole)) return null;
-  if (file.kind === 'converted')
+  if (file.kind === 'converted') {
     file.sourceFileId = findOriginalVideo(owner, file.outputKind)?.id ?? null;
+  }
 
   await repository.updateRecord(owner.take.id, (record) =>
     patchTake(addFiles(record, [file]), {

@@ -56,8 +56,9 @@ export async function convertVideo(
 ): Promise<void> {
   const { captureEngine, fileStore, generateUuid, mediaProcessor } = context;
   const { logProfile, codec, container, fps } = take;
-  if (!logProfile || !codec || !container || !fps)
+  if (!logProfile || !codec || !container || !fps) {
     throw new Error(`Take ${take.id} has no log capture settings`);
+  }
 
   const sourceUri = await requireFileUri(context, source);
   const freeBytes = await captureEngine.getFreeBytes();

@@ -39,7 +39,7 @@ export function getCellSelection({ record, file }: GalleryCell): MediaSelection 
   return file ? { takeId, fileIds: [file.id] } : { takeId };
 }
 
-/** The file that pictures one output of a take. Stills stand in only once no video remains. */
+/** Returns the thumbnail source for `outputKind`: a still only when the take has no video. */
 export function findCoverFile(record: TakeRecord, outputKind: OutputKind): MediaFile | undefined {
   return record.files.some(isVideo)
     ? listVideos(record, outputKind).at(-1)

@@ -22,8 +22,9 @@ export async function locateLibraryCopy(
   { photoLibraryId }: MediaFile,
 ): Promise<FileLocation> {
   if (photoLibraryId === null) return { state: 'missing' };
-  if (!hasReadAccess(await permissions.getPermissionStatus('library')))
+  if (!hasReadAccess(await permissions.getPermissionStatus('library'))) {
     return { state: 'noAccess' };
+  }
   return photoLibrary.locateAsset(photoLibraryId);
 }
 

@@ -19,7 +19,7 @@ export interface RecoveryReport {
 
 /**
  * Loads every record, finishes interrupted takes and imports orphaned media. It awaits
- * `yieldControl` between steps, so that the caller can give way to the interface and to recording.
+ * `yieldControl` between steps, so that the caller can prioritize rendering and recording.
  */
 export async function recoverLibrary(
   context: TakeContext,

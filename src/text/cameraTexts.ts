@@ -5,8 +5,9 @@ const ZOOM_FORMAT = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 
 /** Rounds down, so that the text never promises more time than there is. */
 export function formatTimeLeft(secondsLeft: number): { amount: string; unit: string } {
   const minutes = Math.floor(secondsLeft / 60);
-  if (minutes > MAX_DISPLAYED_MINUTES)
+  if (minutes > MAX_DISPLAYED_MINUTES) {
     return { amount: String(Math.floor(minutes / 60)), unit: 'h' };
+  }
   return { amount: minutes < 1 ? '<1' : String(minutes), unit: 'min' };
 }
 

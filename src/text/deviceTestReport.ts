@@ -38,15 +38,16 @@ export function summarizeResult({ failedChecks: [checkName] }: FormatResult): st
 }
 
 function describeSuccess(results: FormatResult[]): string {
-  if (results.length === 1)
+  if (results.length === 1) {
     return 'Both videos are the listed size, in sync, with no dropped frames.';
+  }
   const failedCount = results.filter((result) => !hasPassed(result)).length;
   return failedCount === 0
     ? `All ${results.length} formats recorded in sync, with no dropped frames.`
     : `Your current format is fine, but ${formatCount(failedCount, 'other')} had problems.`;
 }
 
-function describeRemedy({ current, results, suggestion }: TestReport): string {
+function describeSuggestion({ current, results, suggestion }: TestReport): string {
   if (!suggestion) {
     const advice = 'Let the phone cool, close other apps and test again.';
     return results.length === 1 ? advice : `No smaller format passed. ${advice}`;
@@ -60,7 +61,7 @@ export function describeVerdict(report: TestReport): { title: string; message: s
   const [checkName] = failedChecks;
   if (!checkName) return { title: 'This phone keeps up', message: describeSuccess(report.results) };
   const problem = `At ${formatSize(setup.format.sensorSize)}, ${FAILURE_TEXTS[checkName].clause}.`;
-  return { title: 'This phone can’t keep up', message: `${problem} ${describeRemedy(report)}` };
+  return { title: 'This phone can’t keep up', message: `${problem} ${describeSuggestion(report)}` };
 }
 
 export function describeTestError(error: unknown): string {

@@ -32,7 +32,7 @@ export function describeShape({ lens, sensorSize, sources }: CaptureFormat): str
   return isFullSensor ? 'Full sensor' : aspectRatioName;
 }
 
-export function describeAbilities(format: CaptureFormat): string {
+export function describeCapabilities(format: CaptureFormat): string {
   const { lens, fovDeg, sources, maxFps } = format;
   const fovsDeg = lens === 'both' ? [fovDeg, sources.horizontal.format.fovDeg] : [fovDeg];
   return [
@@ -48,9 +48,9 @@ export function describeEffects({ format, settings, changedKeys }: CaptureSetup)
   const cropPct = getCropPct(format, stabilization);
   const effects: string[] = [];
   if (format.encoderFit.scale < 1) effects.push('Scaled to what this phone can encode');
-  if (cropPct)
+  if (cropPct) {
     effects.push(`Sizes after the ≈${cropPct}% ${STABILIZATION_LABELS[stabilization]} crop`);
-  else if (changedKeys.includes('stabilization')) effects.push('Turns stabilization off');
+  } else if (changedKeys.includes('stabilization')) effects.push('Turns stabilization off');
   if (changedKeys.includes('logEnabled')) effects.push('Turns log off');
   if (changedKeys.includes('fps')) effects.push(`Changes to ${settings.fps} fps`);
   return effects;

@@ -15,9 +15,9 @@ export const colors = {
   accentSubtle: 'rgba(255, 197, 61, 0.14)',
   danger: '#FF5247',
   success: '#5AD18A',
-  /** Behind labels that are drawn over a picture. */
+  /** Behind labels that are drawn over an image. */
   overlay: 'rgba(0, 0, 0, 0.66)',
-  /** Inside an outlined indicator that is drawn over a picture. */
+  /** Inside an outlined indicator that is drawn over an image. */
   overlaySubtle: 'rgba(0, 0, 0, 0.25)',
   /** Dims the screen behind a sheet. */
   scrim: 'rgba(0, 0, 0, 0.6)',
@@ -35,6 +35,13 @@ export const sizes = {
   control: 36,
   icon: 20,
   maxContentWidth: 560,
+} as const;
+
+/** The style of a column that fills a phone and is centered on a wider screen. */
+export const contentColumnStyle = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: sizes.maxContentWidth,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.35 } as const;

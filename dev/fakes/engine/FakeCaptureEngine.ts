@@ -26,7 +26,7 @@ import { writeStills } from './writeStills';
 
 const PROGRESS_INTERVAL_MS = 250;
 const AUDIO_LEVEL_INTERVAL_MS = 100;
-/** Media time at which a fault strikes during a take. */
+/** Media time at which a fault occurs during a take. */
 const FAULT_OFFSET_MS = 2000;
 
 type Timer = ReturnType<typeof setInterval>;

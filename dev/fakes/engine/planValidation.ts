@@ -46,7 +46,7 @@ function validateGeometry(output: OutputPlan, format: SourceFormat): void {
   assertSupported(fitsCrop, 'outputSize', outputSize);
 }
 
-function validateAbilities(plan: CapturePlan, { camera, format }: OutputSource): void {
+function validateCapabilities(plan: CapturePlan, { camera, format }: OutputSource): void {
   const { fps, logProfile, stabilization, toneCurvePoints } = plan;
   const hasFps = format.fpsRanges.some((range) => range.minFps <= fps && fps <= range.maxFps);
   assertSupported(hasFps, 'fps', fps);
@@ -77,7 +77,7 @@ export function resolveSources(plan: CapturePlan, caps: DeviceCaps): PlanSources
     const format = isDual ? pairFormat : camera.formats.find(({ id }) => id === output.formatId);
     assertSupported(format, 'formatId', output.formatId);
     validateGeometry(output, format);
-    validateAbilities(plan, { camera, format });
+    validateCapabilities(plan, { camera, format });
     return { camera, format };
   }
 

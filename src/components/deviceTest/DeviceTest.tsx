@@ -25,7 +25,7 @@ export function DeviceTest({ target }: { target: TestTarget }) {
         <RunningTest
           scope={state.scope}
           progress={state.progress}
-          formatCount={listAllFormats(target.catalog).length}
+          totalFormatCount={listAllFormats(target.catalog).length}
           onCancel={resetTest}
         />
       );

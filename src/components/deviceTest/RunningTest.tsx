@@ -17,17 +17,16 @@ import { TestLayout } from './TestLayout';
 interface RunningTestProps {
   scope: TestScope;
   progress: TestProgress;
-  /** The number of formats on the device. */
-  formatCount: number;
+  totalFormatCount: number;
   onCancel: () => void;
 }
 
-function describeProgress({ scope, progress, formatCount }: RunningTestProps) {
+function describeProgress({ scope, progress, totalFormatCount }: RunningTestProps) {
   const { formatIndex, clipFraction } = progress;
   if (scope === 'all') {
     return {
-      label: `Testing ${formatIndex + 1} of ${formatCount}`,
-      fraction: (formatIndex + clipFraction) / formatCount,
+      label: `Testing ${formatIndex + 1} of ${totalFormatCount}`,
+      fraction: (formatIndex + clipFraction) / totalFormatCount,
     };
   }
   return { label: formatIndex === 0 ? 'Testing' : 'Trying another format', fraction: clipFraction };

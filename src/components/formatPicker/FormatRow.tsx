@@ -10,7 +10,7 @@ import { OutputGlyph } from '@/components/ui/OutputGlyph';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useIsTextEnlarged } from '@/hooks/useFontScale';
-import { describeAbilities, describeEffects, describeShape } from '@/text/formatDescriptions';
+import { describeCapabilities, describeEffects, describeShape } from '@/text/formatDescriptions';
 import { formatSize } from '@/text/formatters';
 import { ORIENTATION_LABELS } from '@/text/labels';
 import { colors, radii, spacing } from '@/theme';
@@ -26,7 +26,7 @@ interface FormatRowProps {
   onSelect: () => void;
 }
 
-/** Spells out what the glyphs show. */
+/** Includes the output kinds, which the row shows only as glyphs. */
 function getAccessibleName(setup: CaptureSetup): string {
   const { format, settings } = setup;
   const sizeTexts = LISTED_ORIENTATIONS.map((orientation) => {
@@ -34,7 +34,7 @@ function getAccessibleName(setup: CaptureSetup): string {
     return `${ORIENTATION_LABELS[orientation]}: vertical ${formatSize(vertical)}, horizontal ${formatSize(horizontal)}`;
   });
   const title = `${formatSize(format.sensorSize)}${supportsLog(format) ? ', log' : ''}`;
-  return [title, ...sizeTexts, describeAbilities(format), ...describeEffects(setup)].join('. ');
+  return [title, ...sizeTexts, describeCapabilities(format), ...describeEffects(setup)].join('. ');
 }
 
 export function FormatRow({ setup, currentOrientation, isSelected, onSelect }: FormatRowProps) {
@@ -65,7 +65,7 @@ export function FormatRow({ setup, currentOrientation, isSelected, onSelect }: F
         />
       ))}
       <Text variant="footnote" color="textSecondary">
-        {describeAbilities(format)}
+        {describeCapabilities(format)}
       </Text>
       {effects.length > 0 && (
         <Text variant="footnote" color="accent">

@@ -9,7 +9,7 @@ import { useStores } from '@/hooks/useStores';
 import { formatCount } from '@/text/formatters';
 import { spacing } from '@/theme';
 
-/** Says so when the grid does not show every stored take. */
+/** Renders nothing unless the grid omits a stored take. */
 export function LibraryNote({ isPartlyLoaded }: { isPartlyLoaded: boolean }) {
   const { libraryStore } = useStores();
   const unreadableCount = useStore(libraryStore, (state) => state.unreadableCount);

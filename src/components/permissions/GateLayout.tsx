@@ -8,7 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFontScale } from '@/hooks/useFontScale';
 import { spacing } from '@/theme';
 
-import { HeroPicture } from './HeroPicture';
+import { HeroImage } from './HeroImage';
 
 interface GateLayoutProps {
   title: string;
@@ -19,18 +19,18 @@ interface GateLayoutProps {
 }
 
 const COLUMN_MAX_WIDTH = 400;
-const PICTURE_MAX_WIDTH = 360;
-/** The height of everything that shares a column with the picture, at the default text size. */
+const IMAGE_MAX_WIDTH = 360;
+/** The height of everything that shares a column with the image, at the default text size. */
 const RESERVED_HEIGHTS = { portrait: 460, landscape: 170 };
 /** A narrower column wraps the display-size title. */
 const DISPLAY_TITLE_MIN_WIDTH = 328;
 
 export function GateLayout({ title, message, isDenied, permissionList, action }: GateLayoutProps) {
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const width = window.width - insets.left - insets.right - 2 * spacing.lg;
-  const height = window.height - insets.top - insets.bottom;
-  const orientation = window.width > window.height ? 'landscape' : 'portrait';
+  const width = windowSize.width - insets.left - insets.right - 2 * spacing.lg;
+  const height = windowSize.height - insets.top - insets.bottom;
+  const orientation = windowSize.width > windowSize.height ? 'landscape' : 'portrait';
   const fontScale = Math.max(useFontScale(), 1);
   const columnWidth = orientation === 'portrait' ? width : (width - spacing.xl) / 2;
 
@@ -38,8 +38,8 @@ export function GateLayout({ title, message, isDenied, permissionList, action }:
 
   const introduction = (
     <View style={[styles.introduction, orientation === 'landscape' && styles.column]}>
-      <HeroPicture
-        maxWidth={Math.min(columnWidth - spacing.xxl, PICTURE_MAX_WIDTH)}
+      <HeroImage
+        maxWidth={Math.min(columnWidth - spacing.xxl, IMAGE_MAX_WIDTH)}
         maxHeight={height - RESERVED_HEIGHTS[orientation] * fontScale}
         isGray={isDenied}
       />

@@ -30,21 +30,20 @@ export function FileList({ record, copiesByFileId }: FileListProps) {
     }),
   );
   const stillGroup = { title: describeFileCounts(stills), icon: Images, files: stills };
+  const groups = stills.length > 0 ? [...videoGroups, stillGroup] : videoGroups;
 
   return (
     <RowGroup>
-      {(stills.length > 0 ? [...videoGroups, stillGroup] : videoGroups).map(
-        ({ title, icon, files }) => {
-          const locations = new Set(files.map((file) => describeCopies(copiesByFileId[file.id])));
-          return (
-            <Row key={title} title={title} icon={icon} description={[...locations].join(' · ')}>
-              <Text variant="mono" color="textSecondary">
-                {formatBytes(sumSizeBytes(files))}
-              </Text>
-            </Row>
-          );
-        },
-      )}
+      {groups.map(({ title, icon, files }) => {
+        const locations = new Set(files.map((file) => describeCopies(copiesByFileId[file.id])));
+        return (
+          <Row key={title} title={title} icon={icon} description={[...locations].join(' · ')}>
+            <Text variant="mono" color="textSecondary">
+              {formatBytes(sumSizeBytes(files))}
+            </Text>
+          </Row>
+        );
+      })}
     </RowGroup>
   );
 }

@@ -45,7 +45,7 @@ interface FileMessageProps {
   isCompact?: boolean;
 }
 
-/** Takes the place of a video or still that cannot be shown. */
+/** Replaces a video or still that cannot be shown. */
 export function FileMessage({ reason, isCompact = false }: FileMessageProps) {
   const { permissionStore } = useStores();
   const { icon, title, message } = MESSAGES[reason];

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -10,16 +10,16 @@ import Animated, {
 import { useStore } from 'zustand';
 
 import { clampValue } from '@/capture/clamp';
+import { createSliderProps } from '@/components/ui/sliderAccessibility';
 import { type PlaybackStore, POSITION_INTERVAL_MS } from '@/stores/playbackStore';
 import { formatDuration } from '@/text/formatters';
 import { colors, radii, sizes, spacing, timings } from '@/theme';
 
 const THUMB_SIZE = 14;
 const DRAG_THRESHOLD = 4;
-const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ADJUSTMENT_STEP_COUNT = 20;
 const MIN_ADJUSTMENT_MS = 1000;
-/** Glides between two position updates. */
+/** Interpolates between two position updates. */
 const PLAYBACK_TIMING = { duration: POSITION_INTERVAL_MS, easing: Easing.linear };
 
 interface ScrubberProps {
@@ -48,11 +48,17 @@ export function Scrubber({ playbackStore, durationMs }: ScrubberProps) {
     playbackStore.seekTo(clampValue((x - THUMB_SIZE / 2) / trackWidth, 0, 1) * durationMs);
   }
 
-  function adjustPosition({ nativeEvent }: AccessibilityActionEvent) {
+  function adjustPosition(direction: number) {
     const stepMs = Math.max(durationMs / ADJUSTMENT_STEP_COUNT, MIN_ADJUSTMENT_MS);
-    const deltaMs = nativeEvent.actionName === 'increment' ? stepMs : -stepMs;
-    playbackStore.seekTo(clampValue(positionMs + deltaMs, 0, durationMs));
+    playbackStore.seekTo(clampValue(positionMs + direction * stepMs, 0, durationMs));
   }
+
+  const sliderProps = createSliderProps({
+    label: 'Playback position',
+    fraction,
+    valueText: `${formatDuration(Math.min(positionMs, durationMs))} of ${formatDuration(durationMs)}`,
+    onStep: adjustPosition,
+  });
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -67,16 +73,7 @@ export function Scrubber({ playbackStore, durationMs }: ScrubberProps) {
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
-        accessible
-        // On iOS, `role="slider"` lacks the trait that enables VoiceOver's adjustment swipes.
-        accessibilityRole="adjustable"
-        aria-label="Playback position"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(fraction * 100)}
-        aria-valuetext={`${formatDuration(Math.min(positionMs, durationMs))} of ${formatDuration(durationMs)}`}
-        accessibilityActions={ADJUSTMENT_ACTIONS}
-        onAccessibilityAction={adjustPosition}
+        {...sliderProps}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - THUMB_SIZE)}
         style={styles.target}
       >

@@ -2,11 +2,11 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ViewSize } from '@/components/ui/ViewSize';
 import type { FileCopies } from '@/takes/fileCopies';
 import type { MediaFile } from '@/takes/schema';
 import { getFileTitle } from '@/text/mediaDescriptions';
 import { spacing, timings } from '@/theme';
-import type { PixelSize } from '@modules/capture-engine/contract';
 
 import { FileMessage } from './FileMessage';
 import { ZoomView } from './ZoomView';
@@ -14,7 +14,7 @@ import { ZoomView } from './ZoomView';
 interface StillPageProps {
   still: MediaFile;
   location: FileCopies['location'] | undefined;
-  pageSize: PixelSize;
+  pageSize: ViewSize;
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
 }

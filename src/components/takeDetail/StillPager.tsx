@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
+import type { ViewSize } from '@/components/ui/ViewSize';
 import type { CopiesByFileId } from '@/takes/fileCopies';
 import type { MediaFile } from '@/takes/schema';
-import type { PixelSize } from '@modules/capture-engine/contract';
 
 import { StillPage } from './StillPage';
 
 interface StillPagerProps {
   stills: MediaFile[];
   copiesByFileId: CopiesByFileId;
-  pageSize: PixelSize;
+  pageSize: ViewSize;
   /** Read once. Remount the pager when `pageSize` or the number of stills changes. */
   initialIndex: number;
   onIndexChange: (index: number) => void;

@@ -6,6 +6,9 @@ import type { MediaFile } from '@/takes/schema';
 import { getFileTitle } from '@/text/mediaDescriptions';
 import { spacing } from '@/theme';
 
+/** At this height a vertical still is as wide as a touch target. */
+const STILL_HEIGHT = 80;
+
 interface StillStripProps {
   stills: MediaFile[];
   onOpen: (index: number) => void;
@@ -32,9 +35,6 @@ export function StillStrip({ stills, onOpen }: StillStripProps) {
     />
   );
 }
-
-/** At this height a vertical still is as wide as a touch target. */
-const STILL_HEIGHT = 80;
 
 const styles = StyleSheet.create({
   // The strip scrolls through the screen's margins.

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useStores } from '@/hooks/useStores';
 import { selectIsBusy } from '@/stores/mediaActionStore';
@@ -22,8 +23,7 @@ import { createCellDeletionPrompt, type DeletionPrompt } from '@/text/deletionPr
 import { formatBytes, formatSize } from '@/text/formatters';
 import { describeCopies } from '@/text/mediaDescriptions';
 import { describeStillPosition, summarizeStill } from '@/text/takeMetadata';
-import { sizes, spacing, timings } from '@/theme';
-import type { PixelSize } from '@modules/capture-engine/contract';
+import { contentColumnStyle, spacing, timings } from '@/theme';
 
 import { StillPager } from './StillPager';
 
@@ -49,7 +49,7 @@ export function StillViewer({
   const { bottom } = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const isBusy = useStore(mediaActionStore, selectIsBusy);
-  const [pageSize, setPageSize] = useState<PixelSize>();
+  const [pageSize, setPageSize] = useState<ViewSize>();
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [deletionPrompt, setDeletionPrompt] = useState<DeletionPrompt | null>(null);
   useBackHandler(true, onClose);
@@ -138,12 +138,10 @@ export function StillViewer({
 const styles = StyleSheet.create({
   pages: { flex: 1 },
   footer: {
+    ...contentColumnStyle,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
     gap: spacing.sm,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
     padding: spacing.md,
   },
   fileInfo: { flex: 1 },

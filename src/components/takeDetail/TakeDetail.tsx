@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DeletionSheet } from '@/components/takes/DeletionSheet';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Section } from '@/components/ui/Section';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useFileCopies } from '@/hooks/useFileCopies';
@@ -117,16 +117,14 @@ export function TakeDetail({ record, initialFileId }: TakeDetailProps) {
           />
           <MetadataCard record={record} videos={choice.videos} />
           {stills.length > 0 && (
-            <View style={styles.section}>
-              <SectionLabel>{`Photos · ${countPhotos(stills)}`}</SectionLabel>
+            <Section label={`Photos · ${countPhotos(stills)}`} style={styles.section}>
               <StillStrip stills={stills} onOpen={openStill} />
-            </View>
+            </Section>
           )}
           {record.files.length > 0 && (
-            <View style={styles.section}>
-              <SectionLabel>Files</SectionLabel>
+            <Section label="Files" style={styles.section}>
               <FileList record={record} copiesByFileId={copiesByFileId} />
-            </View>
+            </Section>
           )}
         </TakeLayout>
       </View>

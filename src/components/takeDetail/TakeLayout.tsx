@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
-import { sizes, spacing } from '@/theme';
+import { contentColumnStyle, spacing } from '@/theme';
 
 /** Of the window's height, when the player is above the details. */
 const PLAYER_HEIGHT_FRACTION = 0.42;
@@ -20,7 +20,7 @@ interface TakeLayoutProps {
   children: ReactNode;
 }
 
-/** `player` has one place in the tree, so rotation and full screen never interrupt playback. */
+/** `player` has one position in the tree, so rotation and full screen never interrupt playback. */
 export function TakeLayout({ header, player, isFullScreen, children }: TakeLayoutProps) {
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -59,9 +59,7 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   details: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
+    ...contentColumnStyle,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },

@@ -6,7 +6,7 @@ import type { PlaybackStore } from '@/stores/playbackStore';
 import type { CopiesByFileId } from '@/takes/fileCopies';
 import type { MediaFile } from '@/takes/schema';
 import { getLongestDurationMs } from '@/takes/takeRecord';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, contentColumnStyle, radii, spacing } from '@/theme';
 
 import { PlaybackControls } from './PlaybackControls';
 import { VideoStage } from './VideoStage';
@@ -70,9 +70,7 @@ const styles = StyleSheet.create({
   stageMargin: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   messageMargin: { marginBottom: spacing.md },
   bar: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
+    ...contentColumnStyle,
     paddingHorizontal: spacing.sm,
   },
   floatingBar: { position: 'absolute', paddingHorizontal: spacing.md },

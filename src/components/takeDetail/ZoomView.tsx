@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { timings } from '@/theme';
 import type { PixelSize } from '@modules/capture-engine/contract';
 
@@ -13,7 +14,7 @@ const DOUBLE_TAP_SCALE = 3;
 
 interface ZoomViewProps extends PropsWithChildren {
   stillSize: PixelSize;
-  pageSize: PixelSize;
+  pageSize: ViewSize;
   /** While false, a drag is left to the pager. */
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;

@@ -1,9 +1,10 @@
+import type { ViewSize } from '@/components/ui/ViewSize';
 import { spacing } from '@/theme/tokens';
-import type { OutputKind, PixelSize } from '@modules/capture-engine/contract';
+import type { OutputKind } from '@modules/capture-engine/contract';
 
 export const PANE_GAP = spacing.sm;
 
-const UNIT_SIZES: Record<OutputKind, PixelSize> = {
+const UNIT_SIZES: Record<OutputKind, ViewSize> = {
   vertical: { width: 9, height: 16 },
   horizontal: { width: 16, height: 9 },
 };
@@ -18,7 +19,7 @@ function sumLengths(lengths: number[]): number {
 }
 
 /** Fits the panes into `bounds` at one scale, in whichever direction makes them larger. */
-export function computePaneLayout(bounds: PixelSize, outputKinds: OutputKind[]): PaneLayout {
+export function computePaneLayout(bounds: ViewSize, outputKinds: OutputKind[]): PaneLayout {
   const widths = outputKinds.map((outputKind) => UNIT_SIZES[outputKind].width);
   const heights = outputKinds.map((outputKind) => UNIT_SIZES[outputKind].height);
   const totalGap = PANE_GAP * (outputKinds.length - 1);
@@ -36,7 +37,7 @@ export function computePaneLayout(bounds: PixelSize, outputKinds: OutputKind[]):
   };
 }
 
-export function getPaneSize(outputKind: OutputKind, scale: number): PixelSize {
+export function getPaneSize(outputKind: OutputKind, scale: number): ViewSize {
   const { width, height } = UNIT_SIZES[outputKind];
   return { width: width * scale, height: height * scale };
 }

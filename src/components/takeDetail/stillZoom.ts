@@ -1,4 +1,5 @@
 import { clampValue } from '@/capture/clamp';
+import type { ViewSize } from '@/components/ui/ViewSize';
 import type { PixelSize } from '@modules/capture-engine/contract';
 
 const MAX_SCALE = 5;
@@ -22,7 +23,7 @@ function clampOffset(offset: number, stillLength: number, pageLength: number): n
 }
 
 /** Keeps the edges of the still outside the page, and centers it on an axis that it does not fill. */
-export function clampZoom({ scale, x, y }: Zoom, stillSize: PixelSize, pageSize: PixelSize): Zoom {
+export function clampZoom({ scale, x, y }: Zoom, stillSize: PixelSize, pageSize: ViewSize): Zoom {
   'worklet';
   const fitScale = Math.min(pageSize.width / stillSize.width, pageSize.height / stillSize.height);
   return {
@@ -33,12 +34,7 @@ export function clampZoom({ scale, x, y }: Zoom, stillSize: PixelSize, pageSize:
 }
 
 /** Multiplies the scale by `factor`. What is at `focalPoint` of the page stays there. */
-export function scaleZoom(
-  zoom: Zoom,
-  factor: number,
-  focalPoint: Point,
-  pageSize: PixelSize,
-): Zoom {
+export function scaleZoom(zoom: Zoom, factor: number, focalPoint: Point, pageSize: ViewSize): Zoom {
   'worklet';
   const scale = clampValue(zoom.scale * factor, 1, MAX_SCALE);
   const appliedFactor = scale / zoom.scale;

@@ -33,7 +33,7 @@ export function Thumbnail({ file, iconSize = 24 }: ThumbnailProps) {
         <Image
           source={fileStore.getUri(file.thumbnailPath)}
           recyclingKey={file.id}
-          // A disk cache would keep pictures of deleted takes.
+          // A disk cache would keep thumbnails of deleted takes.
           cachePolicy="memory"
           onError={() => setFailedFile(file)}
           style={StyleSheet.absoluteFill}

@@ -11,13 +11,13 @@ const PALETTES = {
   accentSubtle: { fill: 'accentSubtle', content: 'accent' },
   overlay: { fill: 'overlay', content: 'textPrimary' },
   overlayAccent: { fill: 'overlay', content: 'accent' },
-  // Red text needs an opaque fill to keep a contrast of 4.5 over a bright picture.
+  // Red text needs an opaque fill to keep a contrast of 4.5 over a bright image.
   overlayDanger: { fill: 'background', content: 'danger' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
 interface BadgeProps {
   label: string;
-  /** The `overlay` variants are for use over a picture. */
+  /** The `overlay` variants are for use over an image. */
   variant?: keyof typeof PALETTES;
   /** Draws that output's glyph before the label. */
   outputKind?: OutputKind;

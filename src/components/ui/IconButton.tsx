@@ -6,13 +6,13 @@ import { type ColorName, colors, radii } from '@/theme';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
 
-interface IconButtonProps extends Omit<PressableProps, 'children'> {
+interface IconButtonProps extends Omit<PressableProps, 'children' | 'style'> {
   icon: LucideIcon;
   /** The accessible name. */
   label: string;
-  variant?: 'circle' | 'tile' | 'plain';
+  variant?: 'circle' | 'plain';
   color?: ColorName;
-  /** Draws the accent state. A toggle also passes `role="switch"` and `aria-checked`. */
+  /** Draws the accent state. */
   isActive?: boolean;
 }
 
@@ -22,13 +22,12 @@ export function IconButton({
   variant = 'circle',
   color = 'textPrimary',
   isActive = false,
-  style,
   ...props
 }: IconButtonProps) {
   return (
     <Pressable
       aria-label={label}
-      style={[styles.button, styles[variant], isActive && styles.active, style]}
+      style={[styles.button, variant === 'circle' && styles.circle, isActive && styles.active]}
       {...props}
     >
       <Icon icon={icon} color={isActive ? 'accent' : color} />
@@ -37,9 +36,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center' },
-  circle: { borderRadius: radii.pill, backgroundColor: colors.surface },
-  tile: { borderRadius: radii.tile, backgroundColor: colors.surface },
-  plain: { borderRadius: radii.pill },
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  circle: { backgroundColor: colors.surface },
   active: { backgroundColor: colors.accentSubtle },
 });

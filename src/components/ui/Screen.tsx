@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '@/theme';
+import { colors, contentColumnStyle, spacing } from '@/theme';
 
 interface ScreenProps extends PropsWithChildren {
   /** For full-screen video. */
@@ -29,10 +29,8 @@ export function ScrollColumn({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   column: {
+    ...contentColumnStyle,
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
     gap: spacing.lg + spacing.xs,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -1,18 +1,29 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
 
-type SectionProps = PropsWithChildren<{ label: string; note?: string }>;
+interface SectionProps extends PropsWithChildren {
+  label: string;
+  note?: string;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** A labelled card, with an optional note below it. */
-export function Section({ label, note, children }: SectionProps) {
+export function Section({ label, note, style, children }: SectionProps) {
   return (
-    <View>
-      <SectionLabel>{label}</SectionLabel>
+    <View style={style}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        color="textSecondary"
+        style={styles.label}
+      >
+        {label}
+      </Text>
       {children}
       {note !== undefined && (
         <Text variant="footnote" color="textSecondary" style={styles.note}>
@@ -24,5 +35,6 @@ export function Section({ label, note, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
+  label: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   note: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -7,6 +7,9 @@ import { type ColorName, colors, opacities, radii, sizes, spacing, timings } fro
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
+const TRACK_INSET = (sizes.touchTarget - sizes.control) / 2;
+const TRACK_PADDING = 3;
+
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
@@ -115,9 +118,6 @@ function Segment({ label, note, isSelected, isAvailable, trackColor }: SegmentPr
     </Animated.View>
   );
 }
-
-const TRACK_INSET = (sizes.touchTarget - sizes.control) / 2;
-const TRACK_PADDING = 3;
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', maxWidth: '100%', paddingHorizontal: TRACK_PADDING },

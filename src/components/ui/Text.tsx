@@ -17,7 +17,7 @@ interface TextProps extends Omit<NativeTextProps, 'allowFontScaling' | 'maxFontS
   color?: ColorName;
   /** Replaces the variant's font. Use this instead of `fontWeight`. */
   font?: FontName;
-  align?: 'center' | 'right';
+  align?: 'center';
   /** Lowers the limit of the text scale, for text in a box of a fixed size. */
   maxFontScale?: number;
 }

@@ -17,6 +17,7 @@ export function createSliderProps({
 }: SliderDescription): ViewProps {
   return {
     accessible: true,
+    // On iOS, `role: 'slider'` lacks the trait that enables VoiceOver's adjustment swipes.
     accessibilityRole: 'adjustable',
     'aria-label': label,
     // Native views accept only integers here.

@@ -19,14 +19,18 @@ export const SAVE_INCOMPLETE_NOTICE: Notice = {
 function describeSaveFailure(outcomes: SaveOutcome[]): Pick<Notice, 'message' | 'action'> | null {
   const countFiles = (failure: SaveOutcome) =>
     formatCount(outcomes.filter((outcome) => outcome === failure).length, 'file');
-  if (outcomes.includes('accessDenied'))
+  if (outcomes.includes('accessDenied')) {
     return { message: 'Photos access is off.', action: 'requestLibraryAccess' };
-  if (outcomes.includes('storageTooLow'))
+  }
+  if (outcomes.includes('storageTooLow')) {
     return { message: 'There isn’t room for a copy in Photos.' };
-  if (outcomes.includes('failed'))
+  }
+  if (outcomes.includes('failed')) {
     return { message: `Photos didn’t accept ${countFiles('failed')}. Try Save to Photos again.` };
-  if (outcomes.includes('missing'))
+  }
+  if (outcomes.includes('missing')) {
     return { message: `${countFiles('missing')} couldn’t be found on this phone.` };
+  }
   return null;
 }
 
@@ -39,12 +43,13 @@ export function createAutomaticSaveNotice(outcomes: SaveOutcome[]): Notice | nul
 export function createExportNotice(outcomes: SaveOutcome[]): Notice {
   const failure = describeSaveFailure(outcomes);
   if (failure) return { kind: 'error', title: 'Couldn’t save to Photos', ...failure };
-  if (outcomes.length === 0)
+  if (outcomes.length === 0) {
     return {
       kind: 'info',
       title: 'Nothing to save',
       message: 'There are no videos or photos here.',
     };
+  }
   const savedCount = outcomes.filter((outcome) => outcome === 'saved').length;
   return savedCount > 0
     ? {

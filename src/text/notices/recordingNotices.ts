@@ -20,7 +20,7 @@ export const RECORDING_NOTICES = {
     title: 'Storage is running out',
     message: 'Less than two minutes of recording are left.',
   },
-  hotPhone: {
+  thermalWarning: {
     kind: 'warning',
     title: 'Your phone is getting hot',
     message: 'Recording stops if it overheats. Keep it out of the sun.',

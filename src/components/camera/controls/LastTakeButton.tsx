@@ -31,7 +31,7 @@ export function LastTakeButton() {
       {...takeLock}
     >
       <Icon icon={Film} color="textSecondary" />
-      {thumbnailPath ? <Thumbnail key={record.take.id} path={thumbnailPath} /> : null}
+      {thumbnailPath ? <AnimatedThumbnail key={record.take.id} path={thumbnailPath} /> : null}
       <View style={styles.progress}>
         <ConversionBadge takeId={record.take.id} />
       </View>
@@ -39,7 +39,7 @@ export function LastTakeButton() {
   );
 }
 
-function Thumbnail({ path }: { path: string }) {
+function AnimatedThumbnail({ path }: { path: string }) {
   const { fileStore } = useServices();
   const entranceStyle = useEntranceStyle(0.4);
   return (

@@ -25,7 +25,7 @@ const DISABLED_REASONS: Partial<Record<CameraStatus, string>> = {
   unavailable: 'The camera is unavailable',
 };
 
-function getLabel(status: CameraStatus, isTakeActive: boolean): string {
+function getAccessibleName(status: CameraStatus, isTakeActive: boolean): string {
   if (status === 'countdown') return 'Cancel countdown';
   if (status === 'finalizing') return 'Saving take';
   return isTakeActive ? 'Stop recording' : 'Start recording';
@@ -46,7 +46,7 @@ export function RecordButton() {
 
   return (
     <Pressable
-      aria-label={getLabel(status, isTakeActive)}
+      aria-label={getAccessibleName(status, isTakeActive)}
       accessibilityHint={disabledReason}
       disabled={disabledReason !== undefined}
       dimsWhenDisabled={status === 'interrupted' || status === 'unavailable'}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useIsTakeActive } from '@/hooks/useCameraState';
-import { sizes, spacing } from '@/theme';
+import { contentColumnStyle, spacing } from '@/theme';
 
 import { type CameraLayout, PORTRAIT_CONTROLS_HEIGHT } from './cameraLayout';
 import { LastTakeButton } from '../controls/LastTakeButton';
@@ -43,11 +43,9 @@ export function PortraitControls({ layout }: { layout: CameraLayout }) {
 
 const styles = StyleSheet.create({
   controls: {
+    ...contentColumnStyle,
     flexGrow: 1,
     flexBasis: PORTRAIT_CONTROLS_HEIGHT,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
   },
   modeRow: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   buttonRow: {

@@ -45,7 +45,7 @@ const TOOL_GRID_SIZE = 2 * sizes.touchTarget + GAP;
 /** The vertical preview's share of the width beneath the large timer. */
 const VERTICAL_WIDTH_FRACTION = 0.48;
 
-/** The room that each element with text needs: a fixed part, and a part that scales with the font. */
+/** The length of each element with text: a fixed part, and a part that scales with the font. */
 const TEXT_LENGTHS = {
   largeTimerHeight: { fixed: 16, text: 74 },
   formatChipWidth: { fixed: 52, text: 117 },
@@ -137,7 +137,7 @@ function computeLandscapeLayout(input: LayoutInput): CameraLayout {
   const galleryButtonWidth = sizes.touchTarget;
   const toolsWidth = width - textsWidth - GAP - galleryButtonWidth;
   const toolCount = TOOL_COUNT_WITHOUT_TORCH + (input.hasTorch ? 1 : 0);
-  // What the bar still lacks with the tools collapsed into one button.
+  // The width by which the bar overflows with the tools collapsed into one button.
   const overflowWidth = sizes.touchTarget - toolsWidth;
   return {
     kind: 'landscape',

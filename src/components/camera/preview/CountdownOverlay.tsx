@@ -11,7 +11,7 @@ import { colors, radii } from '@/theme';
 import { overlayStyles } from './overlayStyles';
 import { isCompactPreview } from '../layout/cameraLayout';
 
-/** Scales with the preview, to be read from across a room. */
+/** Scales with the preview, to be legible at a distance. */
 export function CountdownOverlay({ size }: { size: ViewSize }) {
   const secondsLeft = useStore(useStores().triggerStore, (state) => state.countdownSecondsLeft);
   if (secondsLeft === null || isCompactPreview(size)) return null;

@@ -71,16 +71,22 @@ function SafeZoneGuide({ safeZone, size }: { safeZone: SafeZone; size: ViewSize 
   );
 }
 
-const third = { position: 'absolute', borderColor: colors.textPrimary } as const;
+const gridLineStyle = { position: 'absolute', borderColor: colors.textPrimary } as const;
 
 const styles = StyleSheet.create({
   thirds: { opacity: 0.5 },
   middleColumn: {
-    ...third,
+    ...gridLineStyle,
     width: '33.33%',
     height: '100%',
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
-  middleRow: { ...third, width: '100%', height: '33.33%', borderTopWidth: 1, borderBottomWidth: 1 },
+  middleRow: {
+    ...gridLineStyle,
+    width: '100%',
+    height: '33.33%',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
 });

@@ -10,7 +10,7 @@ import { colors, spacing, timings } from '@/theme';
 
 import { overlayStyles } from './overlayStyles';
 
-/** A hand is not steadier than this, so a smaller roll is drawn as level. */
+/** A smaller roll is within hand shake, and is drawn as level. */
 const LEVEL_TOLERANCE_DEG = 1;
 
 /** The value is null while the phone lies flat and has no horizon. */

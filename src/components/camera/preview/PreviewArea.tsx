@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCaptureSetup } from '@/hooks/useCameraState';
-import { useIsInterruptionLasting } from '@/hooks/useIsInterruptionLasting';
+import { useHasInterruptionTimedOut } from '@/hooks/useHasInterruptionTimedOut';
 import { useStores } from '@/hooks/useStores';
 import { describeError } from '@/text/notices/errorNotices';
 import { spacing } from '@/theme';
@@ -27,12 +27,12 @@ function describeUnavailability(error: unknown, hasFormat: boolean): string {
     : 'The camera offers no usable video format.';
 }
 
-/** Holds the previews, or says why there is no picture in the same space. */
+/** Renders the previews or, at the same `height`, the reason that they are unavailable. */
 export function PreviewArea({ height, style, children }: PreviewAreaProps) {
   const { previewStore } = useStores();
   const { status, error } = useStore(previewStore);
   const hasFormat = useCaptureSetup() !== null;
-  const isInterrupted = useIsInterruptionLasting();
+  const isInterrupted = useHasInterruptionTimedOut();
   const hasMessage = isInterrupted || status === 'unavailable';
   const title = isInterrupted ? 'Camera interrupted' : 'Camera unavailable';
   useAnnouncement(hasMessage ? title : undefined);

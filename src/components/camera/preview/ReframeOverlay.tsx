@@ -60,7 +60,7 @@ export function ReframeOverlay({ outputKind, size }: ReframeOverlayProps) {
   );
 }
 
-/** Points to each side on which the sensor has more picture. */
+/** Shows an arrow for each direction in which the crop can move. */
 function ReframeArrows({ outputKind, size, range }: ReframeOverlayProps & { range: ReframeRange }) {
   const { controlStore } = useStores();
   const { axis, fraction, length } = range;

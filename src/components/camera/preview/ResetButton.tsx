@@ -13,7 +13,7 @@ interface ResetButtonProps {
   onPress: () => void;
 }
 
-/** Sits in a preview's corner for as long as a manual setting applies to it. */
+/** Appears in a preview's corner while a manual setting applies to it. */
 export function ResetButton({ text, label, onPress }: ResetButtonProps) {
   return (
     <Pressable aria-label={label} onPress={onPress} style={styles.target}>

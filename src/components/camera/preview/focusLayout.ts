@@ -13,7 +13,7 @@ const MARGIN = 4;
 const SLIDER_OVERHANG = 22;
 /** Holds the longest label at the largest text size. */
 const LABEL_SIZE = { width: 80, height: 24 };
-/** The strip at the top of a preview that holds its reset button. */
+/** The height at the top of a preview that holds its reset button. */
 const BUTTON_CLEARANCE = 32;
 
 function centerWithinBounds(x: number, y: number, { width, height }: ViewSize, bounds: ViewSize) {
@@ -35,19 +35,22 @@ export function computeFocusLayout(
   bounds: ViewSize,
 ) {
   const { x, y } = mapSensorPointToPreview(sensorPoint, output);
-  const side = Math.min(MAX_SQUARE_SIZE, Math.round(Math.min(bounds.width, bounds.height) * 0.4));
-  const squareSize = { width: side, height: side };
+  const squareLength = Math.min(
+    MAX_SQUARE_SIZE,
+    Math.round(Math.min(bounds.width, bounds.height) * 0.4),
+  );
+  const squareSize = { width: squareLength, height: squareLength };
   const square = centerWithinBounds(x * bounds.width, y * bounds.height, squareSize, bounds);
-  const centerX = square.left + side / 2;
-  const centerY = square.top + side / 2;
+  const centerX = square.left + squareLength / 2;
+  const centerY = square.top + squareLength / 2;
 
   const sliderOverhang = isCompactPreview(bounds) ? MARGIN : SLIDER_OVERHANG;
-  const sliderSize = { width: EXPOSURE_THUMB_SIZE, height: side + 2 * sliderOverhang };
-  const sliderDistance = (side + sliderSize.width) / 2 + MARGIN;
+  const sliderSize = { width: EXPOSURE_THUMB_SIZE, height: squareLength + 2 * sliderOverhang };
+  const sliderDistance = (squareLength + sliderSize.width) / 2 + MARGIN;
   const fitsRight = centerX + sliderDistance + sliderSize.width / 2 + MARGIN <= bounds.width;
   const sliderX = fitsRight ? centerX + sliderDistance : centerX - sliderDistance;
 
-  const labelDistance = (side + LABEL_SIZE.height) / 2 + MARGIN / 2;
+  const labelDistance = (squareLength + LABEL_SIZE.height) / 2 + MARGIN / 2;
   const fitsAbove = square.top - LABEL_SIZE.height >= BUTTON_CLEARANCE;
   const isLabelAbove = fitsAbove || centerY > bounds.height / 2;
   const labelY = isLabelAbove ? centerY - labelDistance : centerY + labelDistance;

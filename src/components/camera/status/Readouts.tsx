@@ -1,13 +1,8 @@
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useCaptureSetup } from '@/hooks/useCameraState';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useStores } from '@/hooks/useStores';
 import { CODEC_LABELS, STABILIZATION_LABELS } from '@/text/labels';
 import { colors, radii, spacing } from '@/theme';
@@ -23,20 +18,20 @@ interface ReadoutsProps extends ReadoutVariantProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Has room for four readouts, or three with large text. The codec is the first to be omitted. */
+/** Fits four readouts, or three with large text. The codec is the first to be omitted. */
 export function Readouts({ variant, style }: ReadoutsProps) {
   const { conditionStore, settingsStore } = useStores();
   const savedSettings = useStore(settingsStore);
   const { codec, stabilization } = useCaptureSetup()?.settings ?? savedSettings;
   const thermalState = useStore(conditionStore, (state) => state.thermalState);
-  const isHot = thermalState !== 'nominal';
-  const isTextLarge = useWindowDimensions().fontScale > MAX_FOUR_READOUT_FONT_SCALE;
+  const hasThermalWarning = thermalState !== 'nominal';
+  const isTextLarge = useFontScale() > MAX_FOUR_READOUT_FONT_SCALE;
   const thermalText = thermalState === 'critical' ? 'Too hot' : 'Hot';
 
   return (
     <View style={[variant !== 'strip' && styles.card, styles[variant], style]}>
       <TimeLeftReadout variant={variant} />
-      {!(isHot && isTextLarge) && (
+      {!(hasThermalWarning && isTextLarge) && (
         <Readout
           variant={variant}
           label="Stabilize"
@@ -45,12 +40,12 @@ export function Readouts({ variant, style }: ReadoutsProps) {
           <ReadoutValue>{SHORT_STABILIZATION_LABELS[stabilization]}</ReadoutValue>
         </Readout>
       )}
-      {!isHot && !isTextLarge && (
+      {!hasThermalWarning && !isTextLarge && (
         <Readout variant={variant} label="Codec" description={`Codec: ${CODEC_LABELS[codec]}`}>
           <ReadoutValue>{CODEC_LABELS[codec]}</ReadoutValue>
         </Readout>
       )}
-      {isHot && (
+      {hasThermalWarning && (
         <Readout variant={variant} label="Phone" description={`Phone: ${thermalText}`}>
           <ReadoutValue color={thermalState === 'critical' ? 'danger' : 'accent'}>
             {thermalText}

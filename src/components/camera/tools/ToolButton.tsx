@@ -51,13 +51,13 @@ export function ToolButton({
   );
 }
 
-const tile = { borderRadius: radii.tile, backgroundColor: colors.surface };
+const tileStyle = { borderRadius: radii.tile, backgroundColor: colors.surface };
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
-  row: { ...tile, flex: 1, flexDirection: 'row', gap: spacing.xs },
+  row: { ...tileStyle, flex: 1, flexDirection: 'row', gap: spacing.xs },
   // Any basis between a third and a half wraps after two tiles.
-  grid: { ...tile, flexGrow: 1, flexBasis: '40%' },
+  grid: { ...tileStyle, flexGrow: 1, flexBasis: '40%' },
   bar: { borderRadius: radii.pill },
   active: { backgroundColor: colors.accentSubtle },
 });

@@ -4,20 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/theme';
 
 // A second file, because iOS views have no grayscale filter.
-const GRAY_PICTURE = require('../../../assets/permissions-hero-gray.jpg');
-const COLOR_PICTURE = require('../../../assets/permissions-hero.jpg');
+const GRAY_IMAGE = require('../../../assets/permissions-hero-gray.jpg');
+const COLOR_IMAGE = require('../../../assets/permissions-hero.jpg');
 
 const ASPECT_RATIO = 330 / 280;
 const MIN_HEIGHT = 112;
 
-interface HeroPictureProps {
+interface HeroImageProps {
   maxWidth: number;
   maxHeight: number;
   isGray: boolean;
 }
 
 /** One scene seen through a 16:9 and a 9:16 frame. Decorative. */
-export function HeroPicture({ maxWidth, maxHeight, isGray }: HeroPictureProps) {
+export function HeroImage({ maxWidth, maxHeight, isGray }: HeroImageProps) {
   const height = Math.max(Math.min(maxHeight, maxWidth / ASPECT_RATIO), MIN_HEIGHT);
   const width = height * ASPECT_RATIO;
   const borderRadius = height / 16;
@@ -36,7 +36,7 @@ export function HeroPicture({ maxWidth, maxHeight, isGray }: HeroPictureProps) {
       {crops.map(({ color, bounds }) => (
         <View key={color} style={[styles.crop, bounds]}>
           <Image
-            source={isGray ? GRAY_PICTURE : COLOR_PICTURE}
+            source={isGray ? GRAY_IMAGE : COLOR_IMAGE}
             style={{ width, height, top: -bounds.top, left: -bounds.left }}
           />
         </View>

@@ -10,7 +10,7 @@ const RESUME_TIMEOUT_MS = 1000;
  * True once the preview has stayed interrupted in the foreground. The system also interrupts it in
  * the background, and resumes it shortly after the app returns.
  */
-export function useIsInterruptionLasting(): boolean {
+export function useHasInterruptionTimedOut(): boolean {
   const isInterrupted = useStore(
     useStores().previewStore,
     ({ status }) => status === 'interrupted',
