@@ -8,7 +8,7 @@ import { FilterChips } from '@/components/gallery/FilterChips';
 import { GalleryGrid } from '@/components/gallery/GalleryGrid';
 import { computeGridLayout } from '@/components/gallery/gridLayout';
 import { GridSkeleton } from '@/components/gallery/GridSkeleton';
-import { LibraryNote } from '@/components/gallery/LibraryNote';
+import { OmittedTakesNote } from '@/components/gallery/OmittedTakesNote';
 import { SelectionBar } from '@/components/gallery/SelectionBar';
 import { DeletionSheet } from '@/components/takes/DeletionSheet';
 import { LoadFailure } from '@/components/takes/LoadFailure';
@@ -17,11 +17,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCellSelection } from '@/hooks/useCellSelection';
-import { useTakeRecords } from '@/hooks/useLibrary';
 import { useStores } from '@/hooks/useStores';
+import { useTakeRecords } from '@/hooks/useTakeRecords';
 import { type GalleryFilter, getCellSelection, listGalleryCells } from '@/takes/galleryCells';
 import { createCellDeletionPrompt, type DeletionPrompt } from '@/text/deletionPrompts';
-import { describeLibrary } from '@/text/mediaDescriptions';
+import { describeTakeTotals } from '@/text/mediaDescriptions';
 
 export default function GalleryScreen() {
   const { mediaActionStore } = useStores();
@@ -54,7 +54,7 @@ export default function GalleryScreen() {
       return (
         <ScreenHeader
           title="Gallery"
-          subtitle={hasTotals ? describeLibrary(records) : undefined}
+          subtitle={hasTotals ? describeTakeTotals(records) : undefined}
           trailing={
             hasCells && <Button label="Select" onPress={() => selectCells([])} {...buttonProps} />
           }
@@ -100,7 +100,7 @@ export default function GalleryScreen() {
     <Screen>
       {renderHeader()}
       <FilterChips value={filter} onChange={changeFilter} />
-      <LibraryNote isPartlyLoaded={hasCells && loadStatus === 'failed'} />
+      <OmittedTakesNote isPartlyLoaded={hasCells && loadStatus === 'failed'} />
       {renderContent()}
       {(isSelecting || isBusy) && (
         <SelectionBar

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useTakeRecord } from '@/hooks/useLibrary';
+import { useTakeRecord } from '@/hooks/useTakeRecords';
 import { colors } from '@/theme';
 
 export default function TakeDetailScreen() {

@@ -8,7 +8,6 @@ import { createAudioStore } from './audioStore';
 import { createConditionStore } from './conditionStore';
 import { createControlStore } from './controlStore';
 import { createConversionStore } from './conversionStore';
-import { createLibraryStore } from './libraryStore';
 import { createMediaActionStore } from './mediaActionStore';
 import { createNoticeStore } from './noticeStore';
 import { createPermissionStore } from './permissionStore';
@@ -18,6 +17,7 @@ import { createRecorder } from './recorder';
 import { createRecordingStore } from './recordingStore';
 import { createSetupStore } from './setupStore';
 import { createStoreView } from './storeView';
+import { createTakeListStore } from './takeListStore';
 import { createTakeSaver } from './takeSaver';
 import { watchTakeWarnings } from './takeWarnings';
 import { createTriggerStore } from './triggerStore';
@@ -67,7 +67,7 @@ export function createStores(services: Services) {
     noticeStore,
     settingsStore,
   });
-  const libraryStore = createLibraryStore({ context, noticeStore, recordingStore, takeSaver });
+  const takeListStore = createTakeListStore({ context, noticeStore, recordingStore, takeSaver });
   const mediaActionStore = createMediaActionStore({
     context,
     conversionStore,
@@ -101,7 +101,7 @@ export function createStores(services: Services) {
   previewStore.subscribe(({ status }) => {
     if (status === 'stopped' || status === 'starting') return;
     void conditionStore.refreshFreeBytes();
-    void libraryStore.loadTakes();
+    void takeListStore.loadTakes();
   });
 
   /** Loads what the first screen depends on. Call once per launch. Never rejects. */
@@ -120,7 +120,7 @@ export function createStores(services: Services) {
     conditionStore,
     controlStore,
     conversionStore,
-    libraryStore,
+    takeListStore,
     mediaActionStore,
     noticeStore,
     permissionStore,

@@ -81,7 +81,7 @@ it('recovers a take whose record could not be written when the take is opened', 
   rejectNextCall(app.services.keyValueStore, 'setItem');
   await stopTake(app);
 
-  await app.libraryStore.refreshTake(getRecord(app).take.id);
+  await app.takeListStore.refreshTake(getRecord(app).take.id);
 
   expect(getRecord(app)).toMatchObject({
     take: { status: 'partial' },

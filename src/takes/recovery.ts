@@ -21,7 +21,7 @@ export interface RecoveryReport {
  * Loads every record, finishes interrupted takes and imports orphaned media. It awaits
  * `yieldControl` between steps, so that the caller can prioritize rendering and recording.
  */
-export async function recoverLibrary(
+export async function recoverStoredTakes(
   context: TakeContext,
   yieldControl: () => Promise<void>,
 ): Promise<RecoveryReport> {

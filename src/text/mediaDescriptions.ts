@@ -49,7 +49,7 @@ export function describeLength(files: MediaFile[]): string {
 }
 
 /** The size is that of the app folder, so it omits files that have moved to the photo library. */
-export function describeLibrary(records: readonly TakeRecord[]): string {
+export function describeTakeTotals(records: readonly TakeRecord[]): string {
   const localFiles = records
     .flatMap(({ files }) => files)
     .filter((file) => file.localPath !== null);

@@ -50,7 +50,7 @@ describe.each([
   it('is counted as unreadable and hides no other take', async () => {
     const { app, otherRecord } = await launchWithDamagedRecord();
 
-    expect(app.libraryStore.getState()).toEqual({
+    expect(app.takeListStore.getState()).toEqual({
       loadStatus: 'loaded',
       records: [otherRecord],
       unreadableCount: 1,
@@ -177,7 +177,7 @@ describe('in Files', () => {
     const localPath = `${take.directoryPath}/海 100% #1.MOV`;
     movePath(app, verticalPath, localPath);
 
-    await app.libraryStore.refreshTake(take.id);
+    await app.takeListStore.refreshTake(take.id);
 
     expect(getRecord(app).files).toEqual([{ ...record.files[0], localPath }, record.files[1]]);
   });
@@ -216,7 +216,7 @@ describe('in Files', () => {
   it('a duplicate of a video outlives the deletion of the original take', async () => {
     const { app, storage, take, verticalPath } = await launchWithTwoTakes();
     storage.writeFile(`${take.directoryPath}/Copy.mov`, storage.files.get(verticalPath));
-    await app.libraryStore.refreshTake(take.id);
+    await app.takeListStore.refreshTake(take.id);
 
     await app.mediaActionStore.deleteMedia([{ takeId: take.id }], 'keep');
 

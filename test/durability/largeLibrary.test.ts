@@ -19,7 +19,7 @@ async function launchWithCallLog(takeCount) {
 
 async function loadTakes(takeCount) {
   const launch = await launchWithCallLog(takeCount);
-  while (launch.app.libraryStore.getState().loadStatus === 'loading') await flushWork();
+  while (launch.app.takeListStore.getState().loadStatus === 'loading') await flushWork();
   return launch;
 }
 
@@ -50,7 +50,7 @@ const ACTIONS = [
   { name: 'recording and saving a take', runAction: (app) => recordTake(app) },
   {
     name: 'opening the oldest take',
-    runAction: (app) => app.libraryStore.refreshTake(listRecords(app).at(-1).take.id),
+    runAction: (app) => app.takeListStore.refreshTake(listRecords(app).at(-1).take.id),
   },
   {
     name: 'deleting a take',
@@ -82,7 +82,7 @@ it('imports a file by reading at most 20 of 1,200 records', async () => {
   storage.writeFile(`${take.directoryPath}/Tallwide-20200101-120000-vertical.mov`, video);
   const readRecords = trackRecordReads(app);
 
-  await app.libraryStore.refreshTake(take.id);
+  await app.takeListStore.refreshTake(take.id);
 
   expect(listRecords(app)).toHaveLength(1201);
   expect(readRecords.size).toBeLessThanOrEqual(20);

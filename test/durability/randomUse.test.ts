@@ -29,7 +29,7 @@ function assertForSessions(checkSession, numRuns = SEQUENCE_COUNT) {
 const isRename = ({ actionName }) => actionName.startsWith('rename');
 
 async function openEveryTake(app) {
-  for (const { take } of listRecords(app)) await app.libraryStore.refreshTake(take.id);
+  for (const { take } of listRecords(app)) await app.takeListStore.refreshTake(take.id);
 }
 
 describe('after random use', () => {

@@ -91,7 +91,7 @@ export async function recordTake(app: TestApp, durationMs = 2000): Promise<TakeR
 
 /** Lists what Gallery shows, newest first. */
 export function listRecords(app: TestApp): readonly TakeRecord[] {
-  return app.libraryStore.getState().records;
+  return app.takeListStore.getState().records;
 }
 
 /** Without `takeId`, returns the newest take. */

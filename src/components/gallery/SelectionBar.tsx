@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MediaActionProgress } from '@/components/takes/TaskProgress';
+import { MediaActionProgress } from '@/components/takes/MediaActionProgress';
 import { Button } from '@/components/ui/Button';
 import { useFontScale } from '@/hooks/useFontScale';
 import { colors, sizes, spacing } from '@/theme';

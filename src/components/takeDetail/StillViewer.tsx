@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 
 import { clampValue } from '@/capture/clamp';
 import { DeletionSheet } from '@/components/takes/DeletionSheet';
-import { BUSY_REASON } from '@/components/takes/TaskProgress';
+import { BUSY_REASON } from '@/components/takes/MediaActionProgress';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';

@@ -7,7 +7,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BUSY_REASON, MediaActionProgress, TaskProgress } from '@/components/takes/TaskProgress';
+import { BUSY_REASON, MediaActionProgress } from '@/components/takes/MediaActionProgress';
+import { TaskProgress } from '@/components/takes/TaskProgress';
 import { Card } from '@/components/ui/Card';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useStores } from '@/hooks/useStores';

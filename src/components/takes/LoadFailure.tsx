@@ -5,14 +5,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useStores } from '@/hooks/useStores';
 
 export function LoadFailure() {
-  const { libraryStore } = useStores();
+  const { takeListStore } = useStores();
   return (
     <EmptyState
       icon={TriangleAlert}
       iconColor="danger"
       title="Couldn’t load your takes"
       message="Your files haven’t been touched."
-      action={{ label: 'Try again', icon: RotateCw, onPress: () => libraryStore.loadTakes() }}
+      action={{ label: 'Try again', icon: RotateCw, onPress: () => takeListStore.loadTakes() }}
     />
   );
 }

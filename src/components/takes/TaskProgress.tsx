@@ -1,15 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useStores } from '@/hooks/useStores';
 import { spacing } from '@/theme';
-
-const ACTION_LABELS = { export: 'Saving to Photos', delete: 'Deleting' };
-
-export const BUSY_REASON = 'Wait for the current action to finish';
 
 interface TaskProgressProps {
   label: string;
@@ -41,20 +35,6 @@ export function TaskProgress({ label, detail, fraction, onCancel }: TaskProgress
       </View>
       <ProgressBar label={label} fraction={fraction} />
     </View>
-  );
-}
-
-/** The progress of the running export or deletion. */
-export function MediaActionProgress() {
-  const { runningAction, completedCount, totalCount } = useStore(useStores().mediaActionStore);
-  if (runningAction === null) return null;
-  const currentNumber = Math.min(completedCount + 1, totalCount);
-  return (
-    <TaskProgress
-      label={ACTION_LABELS[runningAction]}
-      detail={totalCount > 1 ? `${currentNumber}/${totalCount}` : ''}
-      fraction={completedCount / totalCount}
-    />
   );
 }
 

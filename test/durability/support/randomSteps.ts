@@ -63,7 +63,7 @@ const ACTIONS: Record<string, Action> = {
     runAction: ({ app }, settings) => app.setupStore.changeSettings(settings),
   },
   reopenCamera: { weight: 1, runAction: ({ app }) => void app.previewStore.restartPreview() },
-  openTake: createTakeAction(2, (app, { takeId }) => app.libraryStore.refreshTake(takeId)),
+  openTake: createTakeAction(2, (app, { takeId }) => app.takeListStore.refreshTake(takeId)),
   exportTake: createTakeAction(2, (app, { takeId }) =>
     app.mediaActionStore.exportToLibrary([{ takeId }]),
   ),

@@ -15,11 +15,11 @@ import { useTakeLock } from '@/hooks/useTakeLock';
 import { colors, radii } from '@/theme';
 
 export function LastTakeButton() {
-  const { libraryStore, mediaActionStore } = useStores();
+  const { takeListStore, mediaActionStore } = useStores();
   const takeLock = useTakeLock();
   const isDeleting = useStore(mediaActionStore, (state) => state.runningAction === 'delete');
   // A deletion removes takes in steps, and each step would load another thumbnail.
-  const record = useStore(libraryStore, ({ records }) => (isDeleting ? undefined : records[0]));
+  const record = useStore(takeListStore, ({ records }) => (isDeleting ? undefined : records[0]));
   if (!record) return <View style={styles.tile} />;
 
   const thumbnailPath = record.files.find((file) => file.thumbnailPath)?.thumbnailPath;

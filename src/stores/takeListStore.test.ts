@@ -93,7 +93,7 @@ describe('a file without a record', () => {
     });
     app.services.storage.writeFile(`${pathPrefix}-horizontal.mov`, VIDEO);
 
-    await app.libraryStore.refreshTake(take.id);
+    await app.takeListStore.refreshTake(take.id);
 
     expect(listRecords(app).map(({ files }) => files.length)).toEqual([2, 2]);
   });
@@ -144,9 +144,9 @@ describe('loading', () => {
     await recordTake(firstLaunch);
     const app = await relaunchStores(firstLaunch, { opensPreview: false });
     rejectNextCall(app.services.keyValueStore, 'getItems');
-    await app.libraryStore.loadTakes();
+    await app.takeListStore.loadTakes();
 
-    void app.libraryStore.loadTakes();
+    void app.takeListStore.loadTakes();
     await flushWork();
 
     expect(listRecords(app)).toMatchObject([{ take: { status: 'complete' } }]);

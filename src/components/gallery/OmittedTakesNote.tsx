@@ -10,9 +10,9 @@ import { formatCount } from '@/text/formatters';
 import { spacing } from '@/theme';
 
 /** Renders nothing unless the grid omits a stored take. */
-export function LibraryNote({ isPartlyLoaded }: { isPartlyLoaded: boolean }) {
-  const { libraryStore } = useStores();
-  const unreadableCount = useStore(libraryStore, (state) => state.unreadableCount);
+export function OmittedTakesNote({ isPartlyLoaded }: { isPartlyLoaded: boolean }) {
+  const { takeListStore } = useStores();
+  const unreadableCount = useStore(takeListStore, (state) => state.unreadableCount);
   if (!isPartlyLoaded && unreadableCount === 0) return null;
 
   return (
@@ -24,7 +24,7 @@ export function LibraryNote({ isPartlyLoaded }: { isPartlyLoaded: boolean }) {
           : `${formatCount(unreadableCount, 'take')} can’t be shown. The files are untouched.`}
       </Text>
       {isPartlyLoaded && (
-        <Button label="Try again" size="small" onPress={() => libraryStore.loadTakes()} />
+        <Button label="Try again" size="small" onPress={() => takeListStore.loadTakes()} />
       )}
     </View>
   );

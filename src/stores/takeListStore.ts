@@ -2,17 +2,17 @@ import { createStore } from 'zustand/vanilla';
 
 import { reconcileTake } from '@/takes/reconcileTake';
 import { omitRecords } from '@/takes/recordList';
-import { recoverLibrary } from '@/takes/recovery';
+import { recoverStoredTakes } from '@/takes/recovery';
 import type { TakeRecord } from '@/takes/schema';
 import type { TakeContext } from '@/takes/TakeContext';
-import { createRecoveryNotice } from '@/text/notices/libraryNotices';
+import { createRecoveryNotice } from '@/text/notices/recoveryNotices';
 
 import type { NoticeStore } from './noticeStore';
 import { waitUntilIdle, type RecordingStore } from './recordingStore';
 import { createStoreView } from './storeView';
 import type { TakeSaver } from './takeSaver';
 
-interface LibraryState {
+interface TakeListState {
   /** While `loading`, `records` grows from the newest take to the oldest. */
   loadStatus: 'idle' | 'loading' | 'loaded' | 'failed';
   /** Newest first, without the active take. */
@@ -21,7 +21,7 @@ interface LibraryState {
   unreadableCount: number;
 }
 
-interface LibraryDependencies {
+interface TakeListDependencies {
   context: TakeContext;
   noticeStore: NoticeStore;
   recordingStore: RecordingStore;
@@ -29,13 +29,13 @@ interface LibraryDependencies {
 }
 
 /** Lists the stored takes, and recovers them from interruptions. */
-export function createLibraryStore({
+export function createTakeListStore({
   context,
   noticeStore,
   recordingStore,
   takeSaver,
-}: LibraryDependencies) {
-  const store = createStore<LibraryState>(() => ({
+}: TakeListDependencies) {
+  const store = createStore<TakeListState>(() => ({
     loadStatus: 'idle',
     records: [],
     unreadableCount: 0,
@@ -60,7 +60,7 @@ export function createLibraryStore({
   async function loadTakes(): Promise<void> {
     if (['loading', 'loaded'].includes(store.getState().loadStatus)) return;
     store.setState({ loadStatus: 'loading' });
-    const report = await recoverLibrary(context, yieldControl).catch(() => null);
+    const report = await recoverStoredTakes(context, yieldControl).catch(() => null);
     store.setState({ loadStatus: report ? 'loaded' : 'failed' });
     if (!report) return;
     noticeStore.showNotice(createRecoveryNotice(report));
