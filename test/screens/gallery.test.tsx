@@ -21,6 +21,7 @@ function listCellNames() {
 describe('the grid', () => {
   it('lists the newest take first, with its length and tags', async () => {
     await renderGallery(4);
+
     expect(listCellNames()).toEqual([
       'Take, 1:24',
       'Take, 0:38, LOG',
@@ -39,6 +40,7 @@ describe('the grid', () => {
   ])('lists one cell per file under %s', async (filter, expectedNames) => {
     const { chooseOption } = await renderGallery(1);
     await chooseOption(filter);
+
     expect(listCellNames()).toEqual(expectedNames);
   });
 
@@ -46,6 +48,7 @@ describe('the grid', () => {
     const { chooseOption, pressLink } = await renderGallery(1);
     await chooseOption('Horizontal');
     await pressLink(/Horizontal video/);
+
     expect(getButton('Horizontal video')).toBeOnTheScreen();
   });
 
@@ -54,12 +57,14 @@ describe('the grid', () => {
     await chooseOption('Photos');
     await pressLink(/Vertical photo 2/);
     await pressButton('Back');
+
     expect(screen).toHavePathname('/gallery');
   });
 
   it('leads to Camera when it is empty', async () => {
     const { pressButton } = await renderGallery(0);
     await pressButton('Open Camera');
+
     expect(screen).toHavePathname('/');
   });
 
@@ -68,6 +73,7 @@ describe('the grid', () => {
       prepareServices: ({ keyValueStore }) => rejectNextCall(keyValueStore, 'getAllKeys'),
     });
     await pressButton('Try again');
+
     expect(listCellNames()).toEqual(['Take, 1:24']);
   });
 
@@ -90,12 +96,14 @@ describe('multi-select', () => {
 
   it('starts with a long press', async () => {
     await renderSelection('All', /LOG/);
+
     expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/LOG/);
   });
 
   it('disables Delete until something is selected', async () => {
     const { pressButton } = await renderGallery(1);
     await pressButton('Select');
+
     expect(getButton('Delete')).toBeDisabled();
   });
 
@@ -103,12 +111,14 @@ describe('multi-select', () => {
     const { chooseOption } = await renderSelection('All', /LOG/);
     await chooseOption('Vertical');
     await chooseOption('All');
+
     expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
   });
 
   it('exports only the selected file', async () => {
     const { pressButton, services } = await renderSelection('Vertical', /LOG/);
     await pressButton('Export to Photos');
+
     expect([...services.storage.assets.values()]).toMatchObject([
       { media: { width: 2268, height: 4032, durationMs: 38_000 } },
     ]);
@@ -122,6 +132,7 @@ describe('multi-select', () => {
       .mockReturnValueOnce(new Promise(() => {}));
     await pressButton('Select all');
     await pressButton('Export to Photos');
+
     expect(screen.getByRole('progressbar', { name: 'Saving to Photos' })).toHaveAccessibilityValue({
       now: 50,
     });
@@ -131,6 +142,7 @@ describe('multi-select', () => {
     const { pressButton } = await renderSelection('All', /LOG/);
     await pressButton('Delete');
     await pressButton('Delete 1 take');
+
     expect(listCellNames()).toEqual(['Take, 1:24']);
   });
 
@@ -151,6 +163,7 @@ describe('multi-select', () => {
     it('ends on Back', async () => {
       await renderSelection('All', /LOG/);
       await pressAndroidBack();
+
       expect(getButton('Select')).toBeOnTheScreen();
     });
   }

@@ -10,6 +10,7 @@ describe('Save to Photos', () => {
   it('copies both videos and all four stills', async () => {
     const { pressButton, services } = await renderSampleTake('withPhotos');
     await pressButton('Save to Photos');
+
     expect(services.storage.assets.size).toBe(6);
   });
 
@@ -24,6 +25,7 @@ describe('Save to Photos', () => {
   it('shows a banner when access is denied', async () => {
     const { pressButton } = await renderSampleTake('withPhotos', { permissions: 'library-denied' });
     await pressButton('Save to Photos');
+
     expect(screen.getByText('Photos access is off.')).toBeOnTheScreen();
   });
 });
@@ -33,6 +35,7 @@ describe('Share', () => {
     const { chooseOption, pressButton, services } = await renderSampleTake('withPhotos');
     await chooseOption('Horizontal');
     await pressButton('Share');
+
     expect(services.shareSheet.sharedUris).toEqual([expect.stringMatching(/horizontal\.mov$/)]);
   });
 
@@ -41,6 +44,7 @@ describe('Share', () => {
     await chooseOption('Both');
     await pressButton('Share');
     await pressButton('Horizontal video');
+
     expect(services.shareSheet.sharedUris).toEqual([expect.stringMatching(/horizontal\.mov$/)]);
   });
 
@@ -48,6 +52,7 @@ describe('Share', () => {
     const { pressButton, services } = await renderSampleTake('withPhotos');
     await pressButton('Horizontal photo 2');
     await pressButton('Share photo');
+
     expect(services.shareSheet.sharedUris).toEqual([expect.stringMatching(/2-horizontal\.jpg$/)]);
   });
 });
@@ -62,11 +67,13 @@ describe('Convert to Rec.709', () => {
 
   it('is not offered for a take without log', async () => {
     await renderSampleTake('withPhotos');
+
     expect(screen.queryByRole('button', { name: 'Convert to Rec.709' })).toBeNull();
   });
 
   it('shows 25% halfway through the first video', async () => {
     await startSuspendedConversion();
+
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
   });
 
@@ -83,42 +90,49 @@ describe('Convert to Rec.709', () => {
 
   it('shows an automatic conversion on the thumbnail of Camera', async () => {
     await startAutomaticConversion();
+
     expect(getButton('Open last take')).toHaveTextContent('25%');
   });
 
   it('shows an automatic conversion in Gallery', async () => {
     const { pressButton } = await startAutomaticConversion();
     await pressButton('Open gallery');
+
     expect(screen.getByText('Converting 25%')).toBeOnTheScreen();
   });
 
   it('shows an automatic conversion in Take Detail', async () => {
     const { pressButton } = await startAutomaticConversion();
     await pressButton('Open last take');
+
     expect(screen.getByRole('progressbar', { name: 'Converting to Rec.709' })).toBeOnTheScreen();
   });
 
   it('continues in a new Android activity', async () => {
     const { remountApp } = await startSuspendedConversion();
     await remountApp();
+
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
   });
 
   it('is offered again after Cancel', async () => {
     const { pressButton } = await startSuspendedConversion();
     await pressButton('Cancel');
+
     expect(getButton('Convert to Rec.709')).toBeEnabled();
   });
 
   it('displays the converted video when it ends', async () => {
     const { pressButton } = await renderSampleTake('log');
     await pressButton('Convert to Rec.709');
+
     expect(getButton('Vertical Rec.709 video')).toBeOnTheScreen();
   });
 
   it('shows a banner when it fails', async () => {
     const { pressButton } = await renderSampleTake('log', { fault: 'conversion-error' });
     await pressButton('Convert to Rec.709');
+
     expect(screen.getByText('Couldn’t convert to Rec.709')).toBeOnTheScreen();
   });
 });
@@ -140,6 +154,7 @@ describe('Delete', () => {
     const { pressButton } = await renderSampleTake('withPhotos');
     await pressButton('Delete');
     await pressButton('Delete vertical video only');
+
     expect(getButton('Horizontal video')).toBeOnTheScreen();
   });
 
@@ -148,6 +163,7 @@ describe('Delete', () => {
     await pressButton('Horizontal photo 2');
     await pressButton('Delete photo');
     await pressButton('Delete horizontal photo');
+
     expect(screen.getByText('Vertical · at 0:42')).toBeOnTheScreen();
   });
 
@@ -156,6 +172,7 @@ describe('Delete', () => {
     await chooseOption('Both');
     await pressButton('Delete');
     await pressButton('Delete whole take');
+
     expect(screen).toHavePathname('/');
   });
 
@@ -168,6 +185,7 @@ describe('Delete', () => {
     async ({ answer, ...expected }) => {
       const { pressButton, services } = await openLibraryPrompt();
       await pressButton(answer);
+
       expect({
         takeCount: listStoredRecords({ services }).length,
         assetCount: services.storage.assets.size,
@@ -180,6 +198,7 @@ describe('Delete', () => {
     await pressButton('Delete');
     fireEvent.press(getButton('Delete whole take'));
     await advanceTime(200);
+
     expect(getButton('Checking Photos…')).toBeDisabled();
   });
 
@@ -188,6 +207,7 @@ describe('Delete', () => {
     const { storage } = app.services;
     for (const assetId of [...storage.assets.keys()]) storage.deleteAsset(assetId);
     await confirmDeletion(app);
+
     expect(getHeading('No longer in Photos')).toBeOnTheScreen();
   });
 
@@ -195,6 +215,7 @@ describe('Delete', () => {
     const { pressButton, services } = await openLibraryPrompt();
     services.photoLibrary.isDeletionDeclined = true;
     await pressButton('Delete from Photos too');
+
     expect(screen).toHavePathname(getSamplePath('alsoInLibrary'));
   });
 });

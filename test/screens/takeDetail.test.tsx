@@ -19,6 +19,7 @@ describe('playback', () => {
     await pressButton('Play');
     act(() => listPlayers()[0].emitTimeUpdate(31));
     await chooseOption('Horizontal');
+
     expect(listPlayers()).toMatchObject([
       { source: expect.stringMatching(/horizontal\.mov$/), currentTime: 31, playing: true },
     ]);
@@ -28,22 +29,26 @@ describe('playback', () => {
     const { pressButton } = await renderSampleTake('withPhotos');
     const [player] = listPlayers();
     await pressButton('Full screen');
+
     expect(listPlayers()[0]).toBe(player);
   });
 
   it('seeks by a twentieth for a screen reader', async () => {
     await renderSampleTake('withPhotos');
     await performAccessibilityAction('Playback position', 'increment');
+
     expect(listPlayers()).toMatchObject([{ currentTime: 4.2 }]);
   });
 
   it('plays the asset of a file that is only in Photos', async () => {
     await renderSampleTake('onlyInLibrary');
+
     expect(listPlayers()).toMatchObject([{ source: expect.stringMatching(/^ph:/) }]);
   });
 
   it('opens a partial take on the video that it has', async () => {
     await renderSampleTake('partial');
+
     expect(screen.getByRole('radio', { name: 'Horizontal' })).toBeChecked();
   });
 });
@@ -51,18 +56,21 @@ describe('playback', () => {
 describe('a video that cannot play', () => {
   it('is reported when its file is missing', async () => {
     await renderSampleTake('verticalMissing');
+
     expect(screen.getByText('File missing')).toBeOnTheScreen();
   });
 
   it('is reported when its player fails', async () => {
     await renderSampleTake('withPhotos');
     act(() => listPlayers()[0].emit('statusChange', { status: 'error' }));
+
     expect(screen.getByText('Can’t open this file')).toBeOnTheScreen();
   });
 
   it('is announced when its player fails', async () => {
     const { services } = await renderSampleTake('withPhotos');
     act(() => listPlayers()[0].emit('statusChange', { status: 'error' }));
+
     expect(services.accessibility.announcements).toEqual(['Can’t open this video']);
   });
 
@@ -78,6 +86,7 @@ describe('a video that cannot play', () => {
     const { services } = await renderSampleTake('withPhotos');
     services.storage.deletePath('');
     await setAppState('active');
+
     expect(screen.getByText('File missing')).toBeOnTheScreen();
   });
 });
@@ -92,17 +101,20 @@ describe('the load timeout', () => {
 
   it('reports a video that is still loading', async () => {
     await renderUntilTimeout('loading');
+
     expect(screen.getByText('Can’t open this file')).toBeOnTheScreen();
   });
 
   it('does not report a video that has loaded', async () => {
     await renderUntilTimeout('readyToPlay');
+
     expect(screen.queryByText('Can’t open this file')).toBeNull();
   });
 
   it('removes its message when the video loads late', async () => {
     await renderUntilTimeout('loading');
     act(() => listPlayers()[0].emit('statusChange', { status: 'readyToPlay' }));
+
     expect(screen.queryByText('Can’t open this file')).toBeNull();
   });
 });
@@ -114,6 +126,7 @@ describe('the details', () => {
     ['failed', 'Stopped early. Your phone couldn’t keep writing the files.'],
   ] as const)('of the sample %s say: %s', async (sample, finding) => {
     await renderSampleTake(sample);
+
     expect(screen.getByText(finding)).toBeOnTheScreen();
   });
 
@@ -123,6 +136,7 @@ describe('the details', () => {
     ['onlyInLibrary', 'Only in Photos'],
   ] as const)('locate both videos of the sample %s: %s', async (sample, location) => {
     await renderSampleTake(sample);
+
     expect(screen.getAllByText(location)).toHaveLength(2);
   });
 });
@@ -130,6 +144,7 @@ describe('the details', () => {
 it('leads from an unknown take to Gallery', async () => {
   const { pressButton } = await renderSamples('/takes/unknown', 1);
   await pressButton('Open Gallery');
+
   expect(screen).toHavePathname('/gallery');
 });
 
@@ -140,6 +155,7 @@ if (Platform.OS === 'android') {
       const { pressButton } = await renderSampleTake('withPhotos');
       await pressButton(name);
       await pressAndroidBack();
+
       expect(getButton(name)).toBeOnTheScreen();
     },
   );

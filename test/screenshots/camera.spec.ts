@@ -1,5 +1,6 @@
 import {
   expect,
+  extendBannerTimeout,
   getButton,
   openApp,
   pressButton,
@@ -88,12 +89,14 @@ captureState('camera-log', async (page) => {
 
 captureState('camera-storage-low', async (page) => {
   await openCamera(page, { freeMb: 900 });
+  await extendBannerTimeout(page);
   await startRecording(page);
   await expect(page.getByRole('alert')).toContainText('Storage is running out');
 });
 
 captureState('camera-storage-refused', async (page) => {
   await openCamera(page, { freeMb: 400 });
+  await extendBannerTimeout(page);
   await startRecording(page);
   await expect(page.getByRole('alert')).toContainText('500 MB');
 });
@@ -102,6 +105,7 @@ captureState('camera-hot-phone', (page) => openCamera(page, { fault: 'hot-phone'
 
 captureState('camera-dropped-frames', async (page) => {
   await openCamera(page, { fault: 'dropped-frames' });
+  await extendBannerTimeout(page);
   await startRecording(page);
   await expect(page.getByRole('alert')).toContainText('Frames are being dropped');
 });

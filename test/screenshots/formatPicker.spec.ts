@@ -1,4 +1,4 @@
-import { expect, pressButton } from '../browser/support';
+import { expect, extendBannerTimeout, pressButton } from '../browser/support';
 import { captureState } from './support/captureState';
 import {
   openCamera,
@@ -32,6 +32,7 @@ captureState('format-picker-stabilized', async (page) => {
 captureState('format-picker-log-off', async (page) => {
   await openCameraWithState(page, { settings: { logEnabled: true } });
   await openFormatPicker(page);
+  await extendBannerTimeout(page);
   await page.getByRole('radio', { name: /^3264×2448/ }).click();
   await expect(page.getByRole('alert')).toContainText('Log is off');
 });
