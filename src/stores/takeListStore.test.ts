@@ -144,7 +144,8 @@ describe('loading', () => {
     await recordTake(firstLaunch);
     const app = await relaunchStores(firstLaunch, { opensPreview: false });
     rejectNextCall(app.services.keyValueStore, 'getItems');
-    await app.takeListStore.loadTakes();
+    void app.takeListStore.loadTakes();
+    await flushWork();
 
     void app.takeListStore.loadTakes();
     await flushWork();

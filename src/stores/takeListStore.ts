@@ -60,6 +60,8 @@ export function createTakeListStore({
   async function loadTakes(): Promise<void> {
     if (['loading', 'loaded'].includes(store.getState().loadStatus)) return;
     store.setState({ loadStatus: 'loading' });
+    // Lets Camera render as ready before the keys are sorted.
+    await yieldControl();
     const report = await recoverStoredTakes(context, yieldControl).catch(() => null);
     store.setState({ loadStatus: report ? 'loaded' : 'failed' });
     if (!report) return;
