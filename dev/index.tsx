@@ -6,6 +6,7 @@ import { AppRoot } from '@/components/AppRoot';
 import { createStores } from '@/stores/createStores';
 
 import './browser/coveredScreens.css';
+import './browser/sheets.css';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { parseScenario } from './browser/scenario';
 import type { FakeServices } from './fakes/createFakeServices';

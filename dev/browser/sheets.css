@@ -1,0 +1,4 @@
+/* A browser scrolls an `overflow: hidden` container to reveal a control, which displaces the sheet. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
